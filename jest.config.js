@@ -1,0 +1,9 @@
+// Europe/Zurich has daylight saving transitions, which the calendar tests depend on.
+process.env.TZ = 'Europe/Zurich';
+
+module.exports = {
+  preset: 'jest-expo',
+  testMatch: ['<rootDir>/test/{unit,component}/**/*.test.js'],
+  modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/.cache'],
+  testTimeout: 60000,
+};
