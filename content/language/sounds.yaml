@@ -62,10 +62,10 @@ groups:
         spellings: [gl, gli]
         examples: [glina, fegl, famiglia]
         descriptions:
-          en: "Like the lli of “million”, merged into one sound, with no g. You hear it before i and at the end of a word; before other vowels, gl is as in “glad”."
-          de: "Ein l und ein j, zu einem Laut verschmolzen, etwa wie in «brillant»; ein g hörst du nicht. So klingt gl vor i und am Wortende, sonst wie in «Glas»."
-          it: "Il gli di «figlio». In sursilvano può chiudere la parola, scritto gl: non aggiungere una vocale. Davanti a vocali diverse da i, gl si legge come in «gloria»."
-          fr: "Un l mouillé, proche du li de « million » fondu en un seul son, sans g. Vous l'entendez devant i et en fin de mot ; ailleurs, gl se lit comme dans « glace »."
+          en: "Like the lli of “million”, merged into one sound, with no g. You hear it before i and at the end of a word; elsewhere gl is usually as in “glad”."
+          de: "Ein l und ein j, zu einem Laut verschmolzen, etwa wie in «brillant»; ein g hörst du nicht. So klingt gl vor i und am Wortende, sonst meist wie in «Glas»."
+          it: "Il gli di «figlio». In sursilvano può chiudere la parola, scritto gl: non aggiungere una vocale. Davanti a vocali diverse da i, di solito gl si legge come in «gloria»."
+          fr: "Un l mouillé, proche du li de « million » fondu en un seul son, sans g. Vous l'entendez devant i et en fin de mot ; ailleurs, gl se lit en général comme dans « glace »."
       - id: gn
         ipa: ɲ
         spellings: [gn]
@@ -98,7 +98,7 @@ groups:
         examples: [casa, luvrar, cudisch]
         descriptions:
           en: "This mark stands before the stressed syllable; words of one syllable have none. The stress is nearly always on the last syllable or the one before, and spelling rarely shows which."
-          de: "Dieses Zeichen steht vor der betonten Silbe; einsilbige Wörter haben keines. Betont wird fast immer die letzte oder die vorletzte Silbe, also nicht wie im Deutschen meist die erste."
+          de: "Dieses Zeichen steht vor der betonten Silbe; einsilbige Wörter haben keines. Betont wird fast immer die letzte oder die vorletzte Silbe; welche, zeigt die Schreibung selten."
           it: "Questo segno precede la sillaba accentata; i monosillabi non lo portano. Quasi tutte le parole sono tronche o piane, ma di solito la grafia non segna l'accento."
           fr: "Ce signe précède la syllabe accentuée ; les monosyllabes n'en ont pas. L'accent tombe presque toujours sur la dernière ou l'avant-dernière syllabe : marquez-le plus nettement qu'en français."
 
@@ -242,7 +242,7 @@ groups:
           en: "An i fading into a weak vowel, like British “ear” with no r. It is written ie, or ia at the end of a word when the i is stressed."
           de: "Wie im schweizerdeutschen «lieb», also kein langes i. Geschrieben wird ie oder, am Wortende mit betontem i, auch ia."
           it: "Una i che sfuma in una vocale debole: qui pesa la i, non la e come in «piede». Si scrive ie oppure, in fine di parola, ia con la i accentata."
-          fr: "Un i net suivi d'un e très faible, dans la même syllabe : *bien* ne se lit pas comme en français. Il s'écrit ie ou, en fin de mot, ia avec l'accent sur le i."
+          fr: "Un i net suivi d'un e très faible, sans coupure : *bien* ne se lit pas comme en français. Il s'écrit ie ou, en fin de mot, ia avec l'accent sur le i."
       - id: falling-iu
         ipa: iw
         spellings: [iu]
@@ -269,7 +269,7 @@ groups:
           en: "A u fading into a weak vowel, like British “tour” with no r. It is written uo, or ua at the end of a word when the u is stressed."
           de: "Wie im schweizerdeutschen «Bueb». Geschrieben wird uo oder, am Wortende mit betontem u, auch ua."
           it: "Una u che sfuma in una vocale debole: qui pesa la u, non la o come in «buono». Si scrive uo oppure, in fine di parola, ua con la u accentata."
-          fr: "Un ou net suivi d'un e très faible, dans la même syllabe. Il s'écrit uo ou, en fin de mot, ua avec l'accent sur le u."
+          fr: "Un ou net suivi d'un e très faible, sans coupure. Il s'écrit uo ou, en fin de mot, ua avec l'accent sur le u."
 
   - id: consonants
     titles:
@@ -371,7 +371,7 @@ groups:
       - id: h
         ipa: h
         spellings: [h]
-        examples: [hotel, halla]
+        examples: [hotel, hobi]
         descriptions:
           en: "As in “house”, mostly in borrowed words. In ch, gh and sch the h has no sound of its own."
           de: "Wie in «Haus», vor allem in Lehnwörtern. In ch, gh und sch hat das h keinen eigenen Laut."
