@@ -1,0 +1,6 @@
+id: verbs
+titles:
+  en: Verbs
+  de: Verben
+  it: Verbi
+  fr: Les verbes

@@ -1,0 +1,6 @@
+id: travel
+titles:
+  en: Travel
+  de: Reisen
+  it: Viaggiare
+  fr: Les voyages

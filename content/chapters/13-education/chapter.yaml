@@ -1,0 +1,6 @@
+id: education
+titles:
+  en: Education
+  de: Bildung
+  it: Istruzione
+  fr: L'éducation

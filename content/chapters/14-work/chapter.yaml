@@ -1,0 +1,6 @@
+id: work
+titles:
+  en: Work
+  de: Arbeit
+  it: Lavoro
+  fr: Le travail

@@ -1,0 +1,4 @@
+female: [Anna, Maria, Barla, Mengia, Ursina, Flurina, Catrina, Carmen, Claudia, Rita, Lucia, Martina, Laura, Nina, Sara, Gianna, Paula, Julia, Silvia, Selina]
+male: [Gion, Giusep, Placi, Curdin, Gieri, Luregn, Martin, Toni, Pieder, Paul, Reto, Duri, Silvio, Ursin, Murezi, Andri, Clau, Tumasch, Carli, Linus]
+family: [Caduff, Cavegn, Derungs, Casanova, Deplazes, Candinas, Maissen, Decurtins, Huonder, Spescha, Muoth, Carigiet]
+place: [Surselva, Glion, Mustér, Cuera, Trun, Sumvitg, Breil, Sedrun, Tujetsch, Medel, Lumnezia, Vella, Vrin, Lumbrein, Laax, Flem, Falera, Sagogn, Schluein, Castrisch, Rueun, Vuorz, Pigniu, Ruschein, Rabius, Tavanasa, Curaglia, Sursaissa, Cadi, Foppa, Rein, Glogn, Alpsu, Lucmagn, Greina, Mundaun, Badus, Ruinaulta, Domat, Tusaun, Tavau, Engiadina, Sutselva, Müstair, Svizra, Turitg, Berna, Basilea, Genevra, Lucerna, Italia, Tiaratudestga, Frontscha, Austria, Engheltiara, Europa, America, Roma]
