@@ -133,8 +133,11 @@ function defineLazyProperty(target, name, loadValue) {
  *   'sutsilv', 'surmiran', 'puter', 'vallader' or 'rumgr'.
  */
 export function loadReference(directory) {
+  // The publisher's download has its Hunspell files at the top level.
+  const packDirectory = path.join(directory, HUNSPELL_DIRECTORY);
+  const hunspellDirectory = existsSync(packDirectory) ? packDirectory : directory;
   const getHunspellPath = (variety, extension) =>
-    path.join(directory, HUNSPELL_DIRECTORY, `rm-${variety}.${extension}`);
+    path.join(hunspellDirectory, `rm-${variety}.${extension}`);
 
   const reference = {
     directory,
@@ -153,7 +156,9 @@ export function loadReference(directory) {
     defineLazyProperty(reference, name, () => readGroupedTable(path.join(directory, file), key));
   }
   defineLazyProperty(reference, 'corpusLines', () => readCorpusLines(directory));
-  defineLazyProperty(reference, 'spellings', () => readSpellings(getHunspellPath('sursilv', 'dic')));
+  defineLazyProperty(reference, 'spellings', () =>
+    readSpellings(getHunspellPath('sursilv', 'dic')),
+  );
   defineLazyProperty(reference, 'elidedPrefixes', () =>
     readElidedPrefixes(getHunspellPath('sursilv', 'aff')),
   );
