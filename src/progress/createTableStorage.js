@@ -1,3 +1,4 @@
+import { convertToColumns, convertToRecords } from './columns.js';
 import { listTableKeys, readEntry, writeEntry } from './storageEntries.js';
 import { TABLES } from './tables.js';
 import { isCount } from './validators.js';
@@ -7,7 +8,7 @@ import { isCount } from './validators.js';
  * next fallback key, and the values are merged if the damaged key becomes readable again.
  */
 export function createTableStorage(storage, tableName) {
-  const { emptyValue, encode, decode, merge } = TABLES[tableName];
+  const { emptyValue, encode, decode, merge, columns } = TABLES[tableName];
   const keys = listTableKeys(tableName);
 
   // The in-memory value that storage is known to hold; null forces the next write.
@@ -22,7 +23,8 @@ export function createTableStorage(storage, tableName) {
     if (!isCount(checkpoint) || !Array.isArray(dismissedKeys)) {
       throw new TypeError(`${tableName} has an invalid checkpoint or dismissedKeys`);
     }
-    return { value: decode(data), checkpoint, dismissedKeys, supersedesEarlierKeys };
+    const value = decode(columns ? convertToRecords(data, columns) : data);
+    return { value, checkpoint, dismissedKeys, supersedesEarlierKeys };
   }
 
   /** Resolves to `{ value, checkpoint, isDamaged, isDamageNew }`; never rejects. */
@@ -65,7 +67,7 @@ export function createTableStorage(storage, tableName) {
     await writeEntry(storage, writeKey, {
       checkpoint: progress.eventSequence,
       ...(damagedKeys.length > 0 ? recovery : {}),
-      data: encode(value),
+      data: columns ? convertToColumns(encode(value), columns) : encode(value),
     });
     for (const mergedKey of loadedKeys.filter((key) => key !== writeKey)) {
       await storage.removeItem(mergedKey);

@@ -2,7 +2,8 @@
 // - emptyValue: the in-memory value on a fresh install;
 // - encode(value), decode(data): conversion to and from JSON data; decode throws on a wrong shape;
 // - merge(older, newer): joins a value that was unreadable for a while with its substitute.
-//   Merging the same pair twice gives the same result.
+//   Merging the same pair twice gives the same result;
+// - columns: for a large table, the fields that are stored as columns.
 
 import {
   isBadge,
@@ -110,11 +111,20 @@ function mergeDayRecord(older, newer) {
 }
 
 export const TABLES = {
-  xpEvents: defineListTable(isXpEvent, mergeXpEvents),
-  dayRecords: defineMapTable('date', isDayRecord, mergeDayRecord),
+  xpEvents: {
+    ...defineListTable(isXpEvent, mergeXpEvents),
+    columns: ['id', 'at', 'date', 'source', 'amount', 'goalMet', 'lessonId', 'dialogueId', 'card'],
+  },
+  dayRecords: {
+    ...defineMapTable('date', isDayRecord, mergeDayRecord),
+    columns: ['date', 'xp', 'goalMet', 'restUsed'],
+  },
   lessonProgress: defineMapTable('lessonId', isLessonProgress),
   dialogueProgress: defineMapTable('dialogueId', isDialogueProgress),
-  cards: defineMapTable('wordId', isCard, pickLongerInterval),
+  cards: {
+    ...defineMapTable('wordId', isCard, pickLongerInterval),
+    columns: ['wordId', 'ease', 'intervalDays', 'dueAt', 'reps', 'lapses', 'mastered'],
+  },
   badges: defineMapTable('id', isBadge),
   reports: defineListTable(isReport, mergeById),
   settings: {
