@@ -1,5 +1,6 @@
 import { parseArgs } from 'node:util';
 
+import { splitWords } from '../../src/course/text.js';
 import { REFERENCE_OPTION } from './cli/runCommand.mjs';
 import { formatLookup } from './dictionary/formatLookup.mjs';
 import { loadReference } from './reference/loadReference.mjs';
@@ -12,8 +13,8 @@ function readArguments() {
     options: { reference: REFERENCE_OPTION, lines: { type: 'string', default: '4' } },
     allowPositionals: true,
   });
-  if (queries.length === 0) {
-    throw new Error('Expected at least one word or phrase.');
+  if (queries.length === 0 || queries.some((query) => splitWords(query).length === 0)) {
+    throw new Error('Expected one or more arguments, each a word or a phrase.');
   }
   if (!/^\d+$/.test(values.lines)) {
     throw new Error(`--lines ${values.lines}: expected a non-negative integer`);

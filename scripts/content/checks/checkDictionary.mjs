@@ -14,6 +14,7 @@ import { isPolysyllabic, listInvalidSigns, STRESS_MARK } from '../dictionary/ipa
 import { isRegularForm } from '../dictionary/irregularForms.mjs';
 import { isDictionaryForm, listDictionaryForms } from '../dictionary/listedForms.mjs';
 import { listHumanTranscriptions } from '../dictionary/pronunciation.mjs';
+import { listUnexpectedVerbForms } from '../dictionary/verbForms.mjs';
 
 /** Without consult/, missing evidence proves nothing, so only contradictions are reported. */
 function hasAllSources(reference) {
@@ -64,7 +65,7 @@ function checkGender(word, reference) {
     return [];
   }
   if (isGenderRefuted(gender, evidence)) {
-    return [createFinding('contradicts the reference')];
+    return [createFinding('contradicts the reference; correct it or add evidence.gender')];
   }
   return hasAllSources(reference) ? [createFinding('needs evidence.gender')] : [];
 }
@@ -114,6 +115,21 @@ function checkForms(word, reference) {
     .flatMap((form) => checkForm(word, form, reference));
 }
 
+/** Spelling and frequency do not show that a form belongs to this verb and this cell. */
+function checkConjugation(word, reference) {
+  if (word.pos !== 'verb' || word.evidence?.forms || !reference.verbs) {
+    return [];
+  }
+  return listUnexpectedVerbForms(word, reference)
+    .filter(({ text }) => isInHunspell(text, reference))
+    .map(({ text, slot, index }) => ({
+      field: `forms.${slot}`,
+      rule: 'conjugation',
+      text,
+      cause: `"${text}" is not ${slot}[${index}] of "${word.headword}" in the reference; correct it or add evidence.forms`,
+    }));
+}
+
 function checkPronunciation(word, reference) {
   const { headword, pronunciation } = word;
   if (!pronunciation) {
@@ -152,6 +168,7 @@ const WORD_CHECKS = [
   checkGender,
   checkPlural,
   checkForms,
+  checkConjugation,
   checkPronunciation,
 ];
 

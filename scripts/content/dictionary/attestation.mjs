@@ -6,10 +6,20 @@ export function getRows(table, text) {
   return table?.get(normalizeText(text)) ?? [];
 }
 
-/** Tells whether Hunspell lists `text`. An elided form ("ch'") is one of its prefixes. */
+/**
+ * Tells whether Hunspell lists `text`. An elided form must be one of its prefixes ("ch'"), or occur
+ * in the corpus and stand for a listed form in -a ("mes'" for "mesa").
+ */
 export function isInHunspell(text, reference) {
-  const entries = text.endsWith("'") ? reference.elidedPrefixes : reference.spellings;
-  return Boolean(entries?.has(text) || entries?.has(normalizeText(text)));
+  const hasEntry = (entries, entry) =>
+    Boolean(entries?.has(entry) || entries?.has(normalizeText(entry)));
+  if (!text.endsWith("'")) {
+    return hasEntry(reference.spellings, text);
+  }
+  return (
+    hasEntry(reference.elidedPrefixes, text) ||
+    (hasEntry(reference.spellings, text.replace("'", 'a')) && isAttested(text, reference))
+  );
 }
 
 /** Returns the occurrence counts of `text` as `{ news, corpus, schoolbooks }`. */

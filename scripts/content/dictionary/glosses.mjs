@@ -10,7 +10,8 @@ const GLOSS_TABLES = [
   'swadeshIdioms',
 ];
 const ANNOTATION_PATTERN = /\([^)]*\)|\[[^\]]*\]/g;
-const SENSE_DELIMITER_PATTERN = /[,;|/]/;
+const LIST_ANNOTATION_PATTERN = /\([^)]*[,;|/!?][^)]*\)/g;
+const SENSE_DELIMITER_PATTERN = /[,;|/!?]/;
 // Infinitive markers, articles and object placeholders, which sources include or omit at will.
 const LEADING_PARTICLE_PATTERN = /^(?:(?:to|the|an?|be|sich|der|die|das|etw|etwas|jdn|jdm) )+/;
 
@@ -23,9 +24,10 @@ export function listGlosses(text, reference) {
 
 /** Splits a gloss or a meaning into senses that can be compared for equality. */
 export function splitSenses(gloss) {
-  return foldText(gloss)
-    .replace(ANNOTATION_PATTERN, '')
-    .split(SENSE_DELIMITER_PATTERN)
+  const text = foldText(gloss);
+  // A parenthesis is an annotation ("hand (anatomy)") or an optional word ("mobile (phone)").
+  return [text.replace(ANNOTATION_PATTERN, ''), text.replace(LIST_ANNOTATION_PATTERN, '')]
+    .flatMap((reading) => reading.split(SENSE_DELIMITER_PATTERN))
     .map((sense) => sense.replace(/[^\p{L}\p{N}]+/gu, ' ').trim())
     .map((sense) => sense.replace(LEADING_PARTICLE_PATTERN, '').replaceAll(' ', ''))
     .filter(Boolean);

@@ -14,7 +14,7 @@ function listRegularFeminines(masculine) {
     masculine.replace(/([^aeiou])\1?e([lnr])$/, '$1$2'), // pauper, paupra
     masculine.replace(/(gl?)$/, '$1i'), // vegl, veglia
     masculine.replace(/([ai])u$/, '$1d'), // maridau, maridada
-    masculine.replace(/cher$/, 'cr'), // politicher, politicra
+    masculine.replace(/([cg])he([lr])$/, '$1$2'), // magher, magra
   ];
   return [...new Set(stems)].map((stem) => `${stem}a`);
 }
@@ -35,7 +35,8 @@ export function getRegularDeclension(headword) {
     predicative: [addPluralEnding(headword)],
     masculinePlural: listRegularMasculinePlurals(headword),
     feminine: feminines,
-    femininePlural: feminines.map(addPluralEnding),
+    // A headword in -a (la) is its own feminine.
+    femininePlural: (headword.endsWith('a') ? [headword] : feminines).map(addPluralEnding),
     collective: feminines,
     adverb: [...feminines, headword].map((base) => `${base}mein`),
   };

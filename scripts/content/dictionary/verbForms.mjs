@@ -2,10 +2,11 @@ import { readFileSync } from 'node:fs';
 
 import { parse } from 'yaml';
 
+import { listWordForms } from '../../../src/course/wordForms.js';
 import { isInHunspell } from './attestation.mjs';
 import { confirmForms, mapForms } from './confirmForms.mjs';
-import { conjugateVerb } from './verbParadigm.mjs';
-import { findVerbStems } from './verbStems.mjs';
+import { conjugateVerb, listRegularConjugations, listThemeVowels } from './verbParadigm.mjs';
+import { findVerbStems, listTableStems } from './verbStems.mjs';
 
 const IRREGULAR_VERBS_FILE = new URL('./irregularVerbs.yaml', import.meta.url);
 const REFLEXIVE_PREFIX = 'se';
@@ -66,4 +67,25 @@ export function deriveVerbForms(infinitive, reference) {
     doubts.push(`unconfirmed forms: ${confirmation.rejectedTexts.join(', ')}`);
   }
   return { forms: variants.length > 0 ? { ...forms, variant: variants } : forms, doubts };
+}
+
+/**
+ * Lists the conjugated forms of `word` that the reference does not assign to their cell. A cell may
+ * hold the predicted form, a regular one, one with an alternative stem or theme vowel, or a variant.
+ */
+export function listUnexpectedVerbForms(word, reference) {
+  const infinitive = word.headword;
+  const { forms: predictedForms } = predictVerbForms(infinitive, reference);
+  const { stems } = findVerbStems(infinitive, reference);
+  const stressedStems = [stems.stressedStem, ...listTableStems(infinitive, reference)];
+  const conjugations = stressedStems.flatMap((stressedStem) =>
+    listThemeVowels(infinitive).map((themeVowel) =>
+      conjugateVerb(infinitive, { ...stems, stressedStem, themeVowel }),
+    ),
+  );
+  const paradigms = [predictedForms, ...conjugations, ...listRegularConjugations(infinitive)];
+  const isExpected = ({ text, slot, index }) =>
+    paradigms.some((forms) => [forms[slot]].flat()[index] === text) ||
+    predictedForms.variant?.includes(text);
+  return listWordForms(word).filter((form) => form.slot in conjugations[0] && !isExpected(form));
 }

@@ -28,7 +28,8 @@ function listVowelAlternations(infinitive, reference) {
   );
 }
 
-function listTableStems(infinitive, reference) {
+/** Lists the stressed stems that the verb table gives for `infinitive`. */
+export function listTableStems(infinitive, reference) {
   return splitAlternatives(reference.verbs?.get(infinitive)?.pres3)
     .filter((text) => text.endsWith('a'))
     .map((text) => text.slice(0, -1));

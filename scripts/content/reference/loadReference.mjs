@@ -129,26 +129,14 @@ function defineLazyProperty(target, name, loadValue) {
  * - `corpusLines`: string[].
  * - `spellings`: the case-sensitive Set of forms in the Sursilvan .dic file.
  * - `elidedPrefixes`: the Set of lower-case prefixes in the Sursilvan .aff file ("l'", "ch'").
- * - `getHunspellFiles(variety)`: `{ affixFile, dictionaryFile }` or null. `variety` is 'sursilv',
- *   'sutsilv', 'surmiran', 'puter', 'vallader' or 'rumgr'.
  */
 export function loadReference(directory) {
   // The publisher's download has its Hunspell files at the top level.
   const packDirectory = path.join(directory, HUNSPELL_DIRECTORY);
   const hunspellDirectory = existsSync(packDirectory) ? packDirectory : directory;
-  const getHunspellPath = (variety, extension) =>
-    path.join(hunspellDirectory, `rm-${variety}.${extension}`);
+  const getHunspellPath = (extension) => path.join(hunspellDirectory, `rm-sursilv.${extension}`);
 
-  const reference = {
-    directory,
-    getHunspellFiles(variety) {
-      const affixFile = getHunspellPath(variety, 'aff');
-      const dictionaryFile = getHunspellPath(variety, 'dic');
-      const isComplete = existsSync(affixFile) && existsSync(dictionaryFile);
-      return isComplete ? { affixFile, dictionaryFile } : null;
-    },
-  };
-
+  const reference = { directory };
   for (const [name, [file, key]] of Object.entries(UNIQUE_TABLES)) {
     defineLazyProperty(reference, name, () => readUniqueTable(path.join(directory, file), key));
   }
@@ -156,11 +144,7 @@ export function loadReference(directory) {
     defineLazyProperty(reference, name, () => readGroupedTable(path.join(directory, file), key));
   }
   defineLazyProperty(reference, 'corpusLines', () => readCorpusLines(directory));
-  defineLazyProperty(reference, 'spellings', () =>
-    readSpellings(getHunspellPath('sursilv', 'dic')),
-  );
-  defineLazyProperty(reference, 'elidedPrefixes', () =>
-    readElidedPrefixes(getHunspellPath('sursilv', 'aff')),
-  );
+  defineLazyProperty(reference, 'spellings', () => readSpellings(getHunspellPath('dic')));
+  defineLazyProperty(reference, 'elidedPrefixes', () => readElidedPrefixes(getHunspellPath('aff')));
   return reference;
 }
