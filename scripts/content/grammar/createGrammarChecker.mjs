@@ -1,0 +1,91 @@
+import { cleanText } from '../../../src/course/text.js';
+import { createLexicon } from './lexicon/createLexicon.mjs';
+import { checkAdjectiveAfterNoun, checkAdjectiveBeforeNoun } from './rules/adjectives.mjs';
+import {
+  checkArticleBeforePossessive,
+  checkArticleForm,
+  checkDemonstrativeForm,
+  checkDeterminerAgreement,
+  checkNumeralAgreement,
+  checkTutBeforeArticle,
+} from './rules/determiners.mjs';
+import { checkLinking } from './rules/linking.mjs';
+import { checkNegation } from './rules/negation.mjs';
+import { checkPredicateAgreement } from './rules/predicates.mjs';
+import { checkFusedPreposition } from './rules/prepositions.mjs';
+import {
+  checkObjectPronounPosition,
+  checkPronounAfterPreposition,
+  checkSeparateReflexive,
+} from './rules/pronouns.mjs';
+import {
+  checkFiniteVerbAfterPronoun,
+  checkImpersonalSubject,
+  checkPerfectAuxiliary,
+  checkSubjectAgreement,
+} from './rules/verbs.mjs';
+import { checkVerbSecond } from './rules/wordOrder.mjs';
+import { listNounPhrases } from './syntax/nounPhrases.mjs';
+import { tokenizeText } from './syntax/tokenizeText.mjs';
+
+// A rule takes one noun phrase or one token, and returns a fault or null.
+const NOUN_PHRASE_RULES = [
+  checkDeterminerAgreement,
+  checkNumeralAgreement,
+  checkAdjectiveBeforeNoun,
+  checkAdjectiveAfterNoun,
+];
+const TOKEN_RULES = [
+  checkArticleForm,
+  checkArticleBeforePossessive,
+  checkDemonstrativeForm,
+  checkTutBeforeArticle,
+  checkImpersonalSubject,
+  checkSubjectAgreement,
+  checkFiniteVerbAfterPronoun,
+  checkPerfectAuxiliary,
+  checkPredicateAgreement,
+  checkFusedPreposition,
+  checkLinking,
+  checkNegation,
+  checkSeparateReflexive,
+  checkObjectPronounPosition,
+  checkPronounAfterPreposition,
+  checkVerbSecond,
+];
+
+function applyRules(rules, inputs, options) {
+  return inputs.flatMap((input) =>
+    rules.map((checkRule) => checkRule(input, options)).filter(Boolean),
+  );
+}
+
+function isFirstOnItsSpan(fault, index, faults) {
+  return faults.findIndex(({ start, end }) => start === fault.start && end === fault.end) === index;
+}
+
+/**
+ * Returns `checkGrammar(sentence)`, which lists `{ rule, text, cause }` in text order. `sentence`
+ * may be several sentences or a fragment. The gender and forms of `words` outrank `reference`,
+ * whose tables are all optional. `requiresElision` also reports the unelided variants that native
+ * writers use: "ina" or "dalla" before a vowel, and "che" or "sche" before a content word.
+ */
+export function createGrammarChecker({ words, names, reference, requiresElision = false }) {
+  const lexicon = createLexicon({
+    words: words ?? [],
+    names: names ?? {},
+    reference: reference ?? {},
+  });
+
+  return function checkGrammar(sentence) {
+    const text = cleanText(sentence);
+    const tokens = tokenizeText(text, lexicon);
+    return [
+      ...applyRules(NOUN_PHRASE_RULES, listNounPhrases(tokens)),
+      ...applyRules(TOKEN_RULES, tokens, { requiresElision }),
+    ]
+      .filter(isFirstOnItsSpan)
+      .sort((first, second) => first.start - second.start)
+      .map(({ rule, start, end, cause }) => ({ rule, text: text.slice(start, end), cause }));
+  };
+}

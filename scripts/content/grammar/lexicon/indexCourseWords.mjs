@@ -1,0 +1,73 @@
+import { listWordForms } from '../../../../src/course/wordForms.js';
+import {
+  ADJECTIVE_INFLECTIONS,
+  FEMININE,
+  FEMININE_PLURAL,
+  PERSONS,
+  PLURALS,
+  SINGULARS,
+  filterByGender,
+} from './inflections.mjs';
+import { addConjugation, addDeclension, addReading } from './readings.mjs';
+
+const TENSES = ['present', 'imperfect', 'conditional', 'subjunctive'];
+
+function addNoun(index, { headword, gender, plural, pluralOnly }, forms) {
+  const addForm = (form, values) =>
+    addReading(index, form, { category: 'noun', lemma: headword, values });
+  const isInvariable = !plural && headword.endsWith('s');
+  addForm(headword, filterByGender(pluralOnly ? PLURALS : SINGULARS, gender));
+  addForm(isInvariable ? headword : plural, filterByGender(PLURALS, gender));
+  addForm(forms.feminine, [FEMININE]);
+  addForm(forms.collective, [FEMININE]);
+  addForm(forms.femininePlural, [FEMININE_PLURAL]);
+}
+
+function addAdjective(index, { headword: lemma }, forms) {
+  if (!forms.feminine && !forms.predicative) {
+    addReading(index, lemma, { category: 'adjective', lemma, values: ADJECTIVE_INFLECTIONS });
+  }
+  addDeclension(index, {
+    category: 'adjective',
+    lemma,
+    inflections: ADJECTIVE_INFLECTIONS,
+    forms: [lemma, forms.predicative, forms.feminine, forms.masculinePlural, forms.femininePlural],
+  });
+  addReading(index, forms.adverb, { category: 'adverb', lemma });
+}
+
+function addVerb(index, { headword: lemma }, forms) {
+  addReading(index, lemma, { category: 'infinitive', lemma });
+  addReading(index, forms.imperative, { category: 'imperative', lemma });
+  addReading(index, forms.gerund, { category: 'gerund', lemma });
+  TENSES.forEach((tense) => addConjugation(index, lemma, forms[tense]));
+  addDeclension(index, {
+    category: 'participle',
+    lemma,
+    inflections: ADJECTIVE_INFLECTIONS,
+    forms: forms.participle,
+  });
+  // The format does not record the person of a variant.
+  addReading(index, forms.variant, { category: 'verbVariant', lemma, values: PERSONS });
+}
+
+function addOtherWord(index, word, forms) {
+  if (forms.feminine) {
+    addAdjective(index, word, forms);
+    return;
+  }
+  const texts = listWordForms(word).map((form) => form.text);
+  addReading(index, texts, { category: word.pos, lemma: word.headword });
+}
+
+const INDEXERS = { noun: addNoun, adjective: addAdjective, verb: addVerb };
+
+/** Maps each form of the course's `words` to its readings. */
+export function indexCourseWords(words) {
+  const index = new Map();
+  for (const word of words.filter(({ headword }) => typeof headword === 'string')) {
+    const addWord = INDEXERS[word.pos] ?? addOtherWord;
+    addWord(index, word, word.forms ?? {});
+  }
+  return index;
+}

@@ -1,0 +1,195 @@
+import { splitAlternatives } from '../../reference/loadReference.mjs';
+import {
+  ADJECTIVE_INFLECTIONS,
+  FEMININE,
+  FEMININE_PLURAL,
+  PLURALS,
+  SINGULARS,
+  filterByGender,
+  hasOverlap,
+} from './inflections.mjs';
+import { addConjugation, addDeclension, addReading } from './readings.mjs';
+
+const ADJECTIVE_COLUMNS = ['attributive', 'predicative', 'feminine', 'masc_pl', 'fem_pl'];
+const PRESENT_COLUMNS = ['pres1', 'pres2', 'pres3', 'pres4', 'pres5', 'pres6'];
+const PARTICIPLE_COLUMNS = [
+  'participle',
+  'participle_m_predicative',
+  'participle_f',
+  'participle_mpl',
+  'participle_fpl',
+];
+// The table has one person of these tenses. Each row is [listed ending, derived ending, persons].
+const DERIVED_PERSONS = {
+  imperfect3: [
+    ['a', 'a', ['el']],
+    ['a', 'el', ['jeu']],
+    ['a', 'as', ['ti', 'vus']],
+    ['a', 'an', ['nus', 'els']],
+    ['a', 'i', ['jeu', 'el']],
+    ['a', 'ien', ['nus', 'els']],
+  ],
+  conditional1: [
+    ['', '', ['jeu', 'el']],
+    ['', 'es', ['ti', 'vus']],
+    ['', 'en', ['nus', 'els']],
+    ['', 'i', ['jeu', 'el']],
+    ['', 'ien', ['nus', 'els']],
+  ],
+  subjunctive3: [
+    ['', '', ['jeu', 'el']],
+    ['', 'es', ['ti', 'vus']],
+    ['', 'en', ['nus', 'els']],
+  ],
+};
+// A noun whose rarer article gender reaches both minimums is a homograph with two genders.
+const MINIMUM_ARTICLE_COUNT = 2;
+const MINIMUM_ARTICLE_SHARE = 0.15;
+const RELIABLE_ENDING_PATTERN = /(a|iun|dad|tad|ment|er|el|adi|et|ist|issem|em|i|al|at|ar)$/;
+
+function readCells(row, columns) {
+  return columns.map((column) => splitAlternatives(row[column]));
+}
+
+function appendPluralEnding(form) {
+  return form.endsWith('s') ? form : `${form}s`;
+}
+
+/** Returns 'm', 'f', or null when the evidence allows both genders. */
+function resolveGender(row, consultGender) {
+  const rarerCount = Math.min(row.masc_articles, row.fem_articles);
+  const rarerShare = rarerCount / (row.masc_articles + row.fem_articles);
+  if (rarerCount >= MINIMUM_ARTICLE_COUNT && rarerShare >= MINIMUM_ARTICLE_SHARE) {
+    return null;
+  }
+  if (['articles', 'pair'].includes(row.gender_evidence)) {
+    return row.gender;
+  }
+  if (consultGender) {
+    return consultGender === row.gender ? row.gender : null;
+  }
+  const isUnreliable =
+    row.gender_evidence === 'ending-guess' && !RELIABLE_ENDING_PATTERN.test(row.lemma);
+  return isUnreliable ? null : row.gender;
+}
+
+/** True for a row whose lemma is a plural; its gender is then guessed from the wrong ending. */
+function isPluralRow({ lemma, gender_evidence: evidence }, nouns) {
+  const hasSingularRow = /[^s]s$/.test(lemma) && nouns.has(lemma.slice(0, -1).toLowerCase());
+  return evidence === 'ending-guess' && (hasSingularRow || /..as$/.test(lemma));
+}
+
+function addNoun(index, row, consultGender) {
+  const { lemma } = row;
+  const gender = resolveGender(row, consultGender);
+  const addForms = (forms, values) => addReading(index, forms, { category: 'noun', lemma, values });
+  const regularPlural = appendPluralEnding(lemma);
+  const feminines = splitAlternatives(row.feminine);
+
+  addForms(lemma, filterByGender(SINGULARS, gender));
+  addForms(
+    [
+      ...new Set([
+        regularPlural,
+        ...splitAlternatives(row.plural).filter((form) => form !== lemma),
+      ]),
+    ],
+    filterByGender(PLURALS, gender),
+  );
+  addForms(feminines, [FEMININE]);
+  addForms(
+    feminines.map((form) => `${form}s`),
+    [FEMININE_PLURAL],
+  );
+  addForms(
+    splitAlternatives(row.collective_or_variant).filter((form) => form.endsWith('a')),
+    [FEMININE],
+  );
+}
+
+function addAdjective(index, row) {
+  const { lemma } = row;
+  const forms = readCells(row, ADJECTIVE_COLUMNS);
+  const [attributive, predicative, feminine, masculinePlural, femininePlural] = forms;
+  const isInvariable = predicative.length === 0 && feminine.length === 0;
+  if (isInvariable && /(al|ic|iv|nt|ar)$/.test(lemma)) {
+    const regularDeclension = ['', 's', 'a', 's', 'as'].map((ending) => lemma + ending);
+    addDeclension(index, {
+      category: 'adjective',
+      lemma,
+      inflections: ADJECTIVE_INFLECTIONS,
+      forms: regularDeclension,
+    });
+    return;
+  }
+  if (isInvariable) {
+    addReading(index, lemma, { category: 'adjective', lemma, values: ADJECTIVE_INFLECTIONS });
+    return;
+  }
+  // Cells are often missing where the form is the regular one in -s.
+  const regularForms = attributive.filter((form) => !/[ai]u$/.test(form)).map(appendPluralEnding);
+  const isRegular =
+    predicative.length === 0 || hasOverlap(regularForms, [...predicative, ...attributive]);
+  const extraForms = isRegular ? regularForms : [];
+  const plural = masculinePlural.length > 0 ? masculinePlural : predicative;
+  addDeclension(index, {
+    category: 'adjective',
+    lemma,
+    inflections: ADJECTIVE_INFLECTIONS,
+    forms: [
+      attributive,
+      [...predicative, ...extraForms],
+      feminine,
+      [...plural, ...extraForms],
+      femininePlural,
+    ],
+  });
+}
+
+function addVerb(index, stemIndex, row) {
+  const lemma = row.infinitive;
+  const [imperatives, gerunds] = [['imperative_sg', 'imperative_pl'], ['gerund']].map((columns) =>
+    readCells(row, columns).flat(),
+  );
+  addReading(index, lemma, { category: 'infinitive', lemma });
+  addReading(index, imperatives, { category: 'imperative', lemma });
+  addReading(index, gerunds, { category: 'gerund', lemma });
+  addConjugation(index, lemma, readCells(row, PRESENT_COLUMNS));
+  for (const column of Object.keys(DERIVED_PERSONS)) {
+    addReading(stemIndex, splitAlternatives(row[column]), { column, lemma });
+  }
+  addDeclension(index, {
+    category: 'participle',
+    lemma,
+    inflections: ADJECTIVE_INFLECTIONS,
+    forms: readCells(row, PARTICIPLE_COLUMNS),
+  });
+}
+
+function listDerivedReadings(form, stemIndex) {
+  return Object.entries(DERIVED_PERSONS).flatMap(([column, derivations]) =>
+    derivations
+      .filter(([, ending]) => form.endsWith(ending))
+      .flatMap(([listedEnding, ending, values]) => {
+        const listedForm = form.slice(0, form.length - ending.length) + listedEnding;
+        return (stemIndex.get(listedForm) ?? [])
+          .filter((stem) => stem.column === column)
+          .map(({ lemma }) => ({ category: 'verb', lemma, values }));
+      }),
+  );
+}
+
+/** Returns `listReadings(form)` over the tables of `reference`. Missing tables add nothing. */
+export function indexReference(reference) {
+  const index = new Map();
+  const stemIndex = new Map();
+  reference.nouns?.forEach((rows, key) => {
+    const consultGender = reference.consultGenders?.get(key)?.[0].mypledari_gender;
+    rows
+      .filter((row) => !isPluralRow(row, reference.nouns))
+      .forEach((row) => addNoun(index, row, consultGender));
+  });
+  reference.adjectives?.forEach((rows) => rows.forEach((row) => addAdjective(index, row)));
+  reference.verbs?.forEach((row) => addVerb(index, stemIndex, row));
+  return (form) => [...(index.get(form) ?? []), ...listDerivedReadings(form, stemIndex)];
+}

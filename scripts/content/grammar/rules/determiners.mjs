@@ -1,0 +1,160 @@
+import {
+  FEMININE_PLURAL,
+  MASCULINE,
+  MASCULINE_PLURAL,
+  PLURALS,
+  PREDICATIVE,
+  formatAlternatives,
+  hasOverlap,
+} from '../lexicon/inflections.mjs';
+import { DETERMINERS } from '../lexicon/functionWords.mjs';
+import { isNounEgl, listNominalInflections, parseNounPhrase } from '../syntax/nounPhrases.mjs';
+import {
+  isAdjectival,
+  isNoun,
+  isPreposition,
+  skipAdverbs,
+  startsWithConsonant,
+  startsWithVowel,
+} from '../syntax/tokenQueries.mjs';
+import { createFault } from './createFault.mjs';
+
+const NUMERAL_INFLECTIONS = { dus: [MASCULINE_PLURAL], duas: [FEMININE_PLURAL] };
+
+/** True if the determiner can be a pronoun, with `head` as its predicate or participle. */
+function canBePronounAndPredicate({ determiner, adjectives, head }) {
+  if (determiner.determiner.kind !== 'demonstrative' || isPreposition(determiner.previous)) {
+    return false;
+  }
+  const followsCopula = determiner.previous.verbLemmas.includes('esser');
+  const isPredicate = adjectives.length === 0 && isAdjectival(head);
+  return (
+    (isPredicate && !determiner.previous.isBoundary) ||
+    (determiner.form === 'quei' && followsCopula && !isAdjectival(skipAdverbs(head.next)))
+  );
+}
+
+function listAgreeingForms({ paradigm = {} }, inflections) {
+  return Object.values(paradigm).filter((form) =>
+    hasOverlap(DETERMINERS.get(form).inflections, inflections),
+  );
+}
+
+export function checkDeterminerAgreement(phrase) {
+  const { determiner, head, inflections } = phrase;
+  if (!determiner || hasOverlap(determiner.determiner.inflections, inflections)) {
+    return null;
+  }
+  const isNominalizedInfinitive =
+    head.isInfinitive && determiner.determiner.inflections.includes(MASCULINE);
+  // "L'auter" is the one masculine that takes the elided article.
+  const isElidedAuter = determiner.form.endsWith("l'") && determiner.next.form === 'auter';
+  if (isElidedAuter || canBePronounAndPredicate(phrase) || isNominalizedInfinitive) {
+    return null;
+  }
+  const forms = listAgreeingForms(determiner.determiner, inflections).map((form) => `"${form}"`);
+  return createFault(
+    'determiner-agreement',
+    [determiner, head],
+    `"${head.text}" is ${formatAlternatives(inflections)}: expected ${formatAlternatives(forms) || 'a determiner that agrees'}`,
+  );
+}
+
+export function checkNumeralAgreement({ numeral, head }) {
+  if (
+    !numeral ||
+    !isNoun(head) ||
+    head.isLikelyVerb ||
+    head.canBeAdverb ||
+    head.participleLemmas.length > 0
+  ) {
+    return null;
+  }
+  const expected = NUMERAL_INFLECTIONS[numeral.form] ?? PLURALS;
+  if (hasOverlap(expected, listNominalInflections(head))) {
+    return null;
+  }
+  return createFault(
+    'numeral-agreement',
+    [numeral, head],
+    `expected a ${formatAlternatives(expected)} noun after "${numeral.text}"`,
+  );
+}
+
+export function checkArticleForm(token, { requiresElision }) {
+  const { determiner, next } = token;
+  if (!determiner?.paradigm || isNounEgl(token)) {
+    return null;
+  }
+  const { kind, slot, paradigm } = determiner;
+  const report = (expectedSlot, sound) =>
+    createFault(
+      'article-form',
+      [token, next],
+      `expected "${paradigm[expectedSlot]}" before a ${sound}`,
+    );
+
+  if (slot.endsWith('BeforeVowel')) {
+    return startsWithConsonant(next) ? report(slot.replace('BeforeVowel', ''), 'consonant') : null;
+  }
+  const vowelSlot = `${slot}BeforeVowel`;
+  const isArticle = ['definite', 'indefinite', 'fused'].includes(kind);
+  const isPronoun = /^(el|ella|ina)$/.test(token.form) && !parseNounPhrase(token);
+  // Native writers often leave "ina" and fused feminines such as "dalla" whole before a vowel.
+  const isOptional = slot === 'feminine' && kind !== 'definite' && !requiresElision;
+  const needsVowelForm =
+    isArticle &&
+    !isOptional &&
+    !isPronoun &&
+    paradigm[vowelSlot] &&
+    startsWithVowel(next) &&
+    !next.nameKind;
+  return needsVowelForm ? report(vowelSlot, 'vowel') : null;
+}
+
+export function checkArticleBeforePossessive(token) {
+  const { determiner, next } = token;
+  const isArticle =
+    ['definite', 'fused'].includes(determiner?.kind) && !/^el(la)?s?$/.test(token.form);
+  if (!isArticle || next.determiner?.kind !== 'possessive' || !parseNounPhrase(next)) {
+    return null;
+  }
+  return createFault(
+    'article-before-possessive',
+    [token, next],
+    'expected no article before a possessive and its noun',
+  );
+}
+
+export function checkDemonstrativeForm(token) {
+  const expected = { quel: 'quei', tschel: 'tschei' }[token.form];
+  const phrase = expected && parseNounPhrase(token.next);
+  if (!phrase || phrase.determiner || !phrase.inflections.includes(MASCULINE)) {
+    return null;
+  }
+  const { next, previous } = token;
+  const canBePredicate =
+    next.isLikelyVerb ||
+    next.participleLemmas.length > 0 ||
+    next.adjectiveInflections.includes(PREDICATIVE) ||
+    next.isInfinitive;
+  if (canBePredicate && !isPreposition(previous)) {
+    return null;
+  }
+  return createFault('demonstrative-form', [token, next], `expected "${expected}" before a noun`);
+}
+
+export function checkTutBeforeArticle(token) {
+  const isInflected = ['tuts', 'tutta', 'tuttas'].includes(token.form);
+  if (
+    !isInflected ||
+    !['definite', 'possessive', 'demonstrative'].includes(token.next.determiner?.kind)
+  ) {
+    return null;
+  }
+  return createFault(
+    'tut-before-article',
+    [token, token.next],
+    'expected uninflected "tut" before a determiner',
+  );
+}

@@ -1,0 +1,24 @@
+import { NEGATIONS } from '../lexicon/functionWords.mjs';
+import { isClauseVerb } from '../syntax/isClauseVerb.mjs';
+import { canBeFiniteVerb, isNominal, isPersonalPronoun } from '../syntax/tokenQueries.mjs';
+import { createFault } from './createFault.mjs';
+
+const CAUSE = 'expected the single negation "buca" after the finite verb';
+
+export function checkNegation(token) {
+  const { form, previous, next } = token;
+  if (form === 'betg') {
+    return createFault('negation', [token], CAUSE);
+  }
+  if (form === "n'" || (form === 'na' && canBeFiniteVerb(next))) {
+    return createFault('negation', [token, next], CAUSE);
+  }
+  if (!NEGATIONS.has(form) || !canBeFiniteVerb(next)) {
+    return null;
+  }
+  const followsOpeningPronoun = isPersonalPronoun(previous) && previous.startsSentence;
+  const precedesVerb = isClauseVerb(next) && !next.isAdverb && !isNominal(next);
+  return followsOpeningPronoun || precedesVerb
+    ? createFault('negation', [token, next], CAUSE)
+    : null;
+}
