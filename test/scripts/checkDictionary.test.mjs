@@ -103,6 +103,11 @@ test('a form in the cell of another person is reported', () => {
   assert.deepEqual(listReportedTexts('conjugation', word), ['drova']);
 });
 
+test('a regular ending in an irregular cell is reported although Hunspell lists the form', () => {
+  const word = { headword: 'prender', pos: 'verb', forms: { present: [null, null, 'prenda'] } };
+  assert.deepEqual(listReportedTexts('conjugation', word), ['prenda']);
+});
+
 test('an elided form must be a Hunspell prefix or occur in the corpus', () => {
   const word = { ...HOUSE, forms: { beforeVowel: ["ch'", "mes'", "cas'"] } };
   assert.deepEqual(listReportedTexts('form', word), ["cas'"]);

@@ -5,7 +5,7 @@ import { parse } from 'yaml';
 import { listWordForms } from '../../../src/course/wordForms.js';
 import { isInHunspell } from './attestation.mjs';
 import { confirmForms, mapForms } from './confirmForms.mjs';
-import { conjugateVerb, listRegularConjugations, listThemeVowels } from './verbParadigm.mjs';
+import { conjugateVerb, listThemeVowels } from './verbParadigm.mjs';
 import { findVerbStems, listTableStems } from './verbStems.mjs';
 
 const IRREGULAR_VERBS_FILE = new URL('./irregularVerbs.yaml', import.meta.url);
@@ -71,7 +71,8 @@ export function deriveVerbForms(infinitive, reference) {
 
 /**
  * Lists the conjugated forms of `word` that the reference does not assign to their cell. A cell may
- * hold the predicted form, a regular one, one with an alternative stem or theme vowel, or a variant.
+ * hold the predicted form, a variant or, in a slot with regular endings, a form with another listed
+ * stem or theme vowel.
  */
 export function listUnexpectedVerbForms(word, reference) {
   const infinitive = word.headword;
@@ -83,9 +84,10 @@ export function listUnexpectedVerbForms(word, reference) {
       conjugateVerb(infinitive, { ...stems, stressedStem, themeVowel }),
     ),
   );
-  const paradigms = [predictedForms, ...conjugations, ...listRegularConjugations(infinitive)];
+  const irregularSlots = irregularVerbs.get(infinitive)?.entry ?? {};
+  const listParadigms = (slot) => [predictedForms, ...(slot in irregularSlots ? [] : conjugations)];
   const isExpected = ({ text, slot, index }) =>
-    paradigms.some((forms) => [forms[slot]].flat()[index] === text) ||
+    listParadigms(slot).some((forms) => [forms[slot]].flat()[index] === text) ||
     predictedForms.variant?.includes(text);
   return listWordForms(word).filter((form) => form.slot in conjugations[0] && !isExpected(form));
 }

@@ -11,7 +11,7 @@ const SPELLINGS = `
   bien buna buns bunas bunamein
   duvrar drovel drovas drova duvrein duvreis drovan drovi drovies drovien duvrau duvrond
   scriver scriva scret screts scretta suttascriver suttascriva suttascret
-  ir iu ius ida mondies`;
+  ir iu ius ida mondies prenda`;
 
 const TABLES = {
   'open/headwords.tsv': [
