@@ -1,0 +1,86 @@
+import path from 'node:path';
+
+import { checkCourse, listScopes } from './checks/checkCourse.mjs';
+import { checkTextFile } from './checks/checkTextFile.mjs';
+import { printCheckSummary, printFaults } from './cli/printCheckReport.mjs';
+import {
+  ArgumentError,
+  CONTENT_OPTION,
+  REFERENCE_OPTION,
+  resolveExistingPath,
+  runCommand,
+} from './cli/runCommand.mjs';
+import { formatPath } from './files.mjs';
+import { recordFingerprints } from './fingerprints/fingerprintStore.mjs';
+import { loadContent } from './load/loadContent.mjs';
+import { loadReference } from './reference/loadReference.mjs';
+import { findHunspellPath } from './spelling/loadSpellChecker.mjs';
+import { COURSE_IDIOM } from './syllabus.mjs';
+import { readCorpusDirectory } from './usage/loadCorpus.mjs';
+
+function openReference(directory) {
+  if (!findHunspellPath(directory, COURSE_IDIOM)) {
+    throw new ArgumentError(
+      `--reference ${directory}: rm-sursilv.aff and rm-sursilv.dic are neither in this ` +
+        'directory nor in its open/hunspell/. docs/content.md says where to download them.',
+    );
+  }
+  return loadReference(path.resolve(directory));
+}
+
+function validateScopes(scopes, content) {
+  const knownScopes = listScopes(content);
+  const unknownScope = scopes.find((scope) => !knownScopes.includes(scope));
+  if (unknownScope !== undefined) {
+    throw new ArgumentError(`--chapter ${unknownScope}: expected one of ${knownScopes.join(', ')}`);
+  }
+}
+
+function readExtraCorpus(directory) {
+  const lines = readCorpusDirectory(resolveExistingPath('corpus', directory));
+  if (lines.length === 0) {
+    throw new ArgumentError(`--corpus ${directory}: the directory has no .txt files`);
+  }
+  return lines;
+}
+
+async function runCheck(options) {
+  const reference = openReference(options.reference);
+  const content = loadContent(resolveExistingPath('content', options.content));
+  if (options.text !== undefined) {
+    const filePath = resolveExistingPath('text', options.text, 'file');
+    return printFaults(await checkTextFile({ filePath, content, reference }));
+  }
+
+  validateScopes(options.chapter, content);
+  const extraCorpusLines = options.corpus.flatMap(readExtraCorpus);
+  const result = await checkCourse({
+    content,
+    reference,
+    scopes: options.chapter,
+    extraCorpusLines,
+  });
+  printCheckSummary(result, { listsUsage: options.usage });
+  if (result.faults.length > 0) {
+    return printFaults(result.faults);
+  }
+
+  const { writtenPaths, faults } = recordFingerprints(content.directory, result.items, result);
+  writtenPaths.forEach((filePath) => console.log(`Wrote ${formatPath(filePath)}`));
+  return printFaults(faults);
+}
+
+await runCommand({
+  usage:
+    'npm run content:check -- [--chapter ID]... [--usage] [--corpus DIR]... [--text FILE] ' +
+    '[--reference DIR] [--content DIR]',
+  options: {
+    content: CONTENT_OPTION,
+    reference: REFERENCE_OPTION,
+    chapter: { type: 'string', multiple: true, default: [] },
+    corpus: { type: 'string', multiple: true, default: [] },
+    text: { type: 'string' },
+    usage: { type: 'boolean', default: false },
+  },
+  run: runCheck,
+});

@@ -1,0 +1,32 @@
+// Rumantsch Grischun words that the Sursilvan Hunspell accepts, with their Sursilvan equivalents.
+// Look-alikes that are also ordinary Sursilvan (na, vita, questas) belong to the usage list.
+export const SURSILVAN_BY_RUMANTSCH_GRISCHUN = new Map(
+  Object.entries({
+    ami: 'amitg',
+    auta: 'aulta',
+    bella: 'biala',
+    citad: 'marcau',
+    citads: 'marcaus',
+    cur: 'cura',
+    dieu: 'Diu',
+    emprenda: 'empren',
+    er: 'era',
+    festa: 'fiasta',
+    intginas: 'entginas',
+    intgins: 'entgins',
+    lascha: 'lai',
+    lingua: 'lungatg',
+    linguas: 'lungatgs',
+    ma: 'mo',
+    mais: 'meins',
+    medis: 'miedis',
+    naiv: 'neiv',
+    nursas: 'nuorsas',
+    pensar: 'patertgar',
+    plain: 'plein',
+    prenda: 'pren',
+    quai: 'quei',
+    trais: 'treis',
+    veglian: 'veglien',
+  }),
+);
