@@ -16,7 +16,8 @@ export function createLocalBilling({ isOwned = false } = {}) {
     const answer = currentAnswer;
     if (answer === 'error') throw new Error('Simulated store failure');
     if (answer === 'stall') await new Promise(() => {});
-    if (answer === 'slow') await new Promise((resolve) => setTimeout(resolve, SLOW_ANSWER_DELAY_MS));
+    if (answer === 'slow')
+      await new Promise((resolve) => setTimeout(resolve, SLOW_ANSWER_DELAY_MS));
     return answer;
   }
 
