@@ -27,6 +27,7 @@ function requireBefore(source) {
 
 const END = "(?![\\p{L}'-])";
 const WORD = '\\p{L}+';
+const NON_ADJECTIVE_WORD = `(?!(?:grond|bien|bun|niev|nov|bi|bial|pign|pintg|auter|autr|tal|qual|cert|emprem|secund|sempel|sempl)a? )${WORD}`;
 const AUXILIARY = '(?:ei|ein|ha|han|era|eran|fuva|fuvan|vegn|vegnan|sa|san|sto|ston|seigi|hagi)';
 const NON_NOUN = `(?:${AUXILIARY}|che|da|dil|digl|dils|dalla|dallas|cun|per|sco|buca|buc|la|las|ni)${END}`;
 const CONSONANT_WORD = ` (?!${NON_NOUN})[b-df-gk-np-tvz]\\p{L}+${END}`;
@@ -39,7 +40,7 @@ const ADVERBS =
 const CLAUSE_START = `(?<=^|[,:«] ?|che |ch')`;
 const PARTICIPLE_STEM = '(\\p{L}{2,}[ai]|i)';
 const ADJECTIVE =
-  '(cuntent|grond|pign|malsaun|staunchel|vegl|giuven|segir|prompt|led|ventireivel|loschs|ferm|persul|ault|cuort|liung|plein|impurtont|enconuschent|present|activ|liber)';
+  '(cuntent|grond|pign|malsaun|staunchel|vegl|giuven|segir|prompt|led|ventireivel|losch|ferm|persul|ault|cuort|liung|plein|impurtont|enconuschent|present|activ|liber)';
 const PRENOMINAL_SWAPS = `
   grond>gronda gronda>grond gronds>grondas grondas>gronda bien>buna buna>bien buns>bien bunas>buns
   niev>nova nova>niev novs>niev novas>novs bi>biala biala>bi pign>pintga pintga>pign
@@ -81,11 +82,11 @@ export const ERROR_KINDS = {
   ],
   'adjective-after-noun': [
     defineMutation(
-      `${requireBefore(`(?:la|ina|dalla) ${WORD}`)}(\\p{L}{3,}(?:al|ic|iv|ont|ent)|gronda?|romontsch|grischun|alv|ner)a`,
+      `${requireBefore(`(?:la|ina|dalla) ${NON_ADJECTIVE_WORD}`)}(\\p{L}{3,}(?:al|ic|iv|ont)|grond|romontsch|grischun|alv|ner)a`,
       ([, stem]) => stem,
     ),
     defineMutation(
-      `${requireBefore(`(?:il|in|dil) (?!grond|bien|niev|bi |pign|auter)${WORD}`)}(\\p{L}{3,}(?:al|ic|iv|ont)|romontsch|alv|ner)`,
+      `${requireBefore(`(?:il|in|dil) ${NON_ADJECTIVE_WORD}`)}(\\p{L}{3,}(?:al|ic|iv|ont)|romontsch|alv|ner)`,
       ([, stem]) => `${stem}a`,
     ),
     defineMutation(

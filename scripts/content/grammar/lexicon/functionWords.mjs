@@ -71,6 +71,7 @@ export const DETERMINERS = new Map([
     '- - - - enzaconts enzacontas',
   ].flatMap((text) => createParadigm('quantifier', text)),
   ['lur', { kind: 'possessive', inflections: NOUN_INFLECTIONS }],
+  ['inqual', { kind: 'quantifier', inflections: SINGULARS }],
   ['enqual', { kind: 'quantifier', inflections: SINGULARS }],
   ['mintga', { kind: 'quantifier', inflections: SINGULARS }],
   ["mintg'", { kind: 'quantifier', inflections: SINGULARS }],
@@ -81,7 +82,7 @@ export const PERSONAL_PRONOUNS = createWordSet('jeu ti el ella nus vus els ellas
 export const PREPOSITIONS = createWordSet(`
   a ad da dad d' de en cun per sin tier sur sut avon suenter denter senza ord tenor tochen entochen
   davart encunter enconter vid sper tras atras entras entuorn viers enviers duront enteifer
-  ordeifer malgrad dapi davos amiez enamiez spel pervia pertuccont`);
+  ordeifer malgrad dapi davos amiez enamiez spel cumpriu pervia pertuccont`);
 
 export const COORDINATORS = createWordSet('e ed ni u ne');
 

@@ -6,7 +6,9 @@ import {
   PREDICATIVE,
 } from './inflections.mjs';
 
-const COMPOUND_PATTERN = /^(cava|meina|porta|taglia|tila|lava|stauscha?|para|guarda).{4,}as?$/;
+// A compound of verb and noun is masculine whatever its ending.
+export const COMPOUND_PATTERN =
+  /^(cava|meina|porta|taglia|tila|lava|stauscha?|para|guarda).{4,}as?$/;
 const ENDING_READINGS = [
   [/..(a|iun|dad|tad)$/, 'noun', [FEMININE]],
   [/..(as|iuns|dads|tads)$/, 'noun', [FEMININE_PLURAL]],
@@ -31,7 +33,6 @@ const ENDING_READINGS = [
 
 /** Returns the readings that the ending of an unlisted `form` implies. */
 export function guessReadings(form) {
-  // A compound of verb and noun is masculine whatever its ending.
   if (COMPOUND_PATTERN.test(form)) {
     return [];
   }

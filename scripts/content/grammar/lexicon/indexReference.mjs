@@ -1,4 +1,5 @@
 import { splitAlternatives } from '../../reference/loadReference.mjs';
+import { COMPOUND_PATTERN } from './guessReadings.mjs';
 import {
   ADJECTIVE_INFLECTIONS,
   FEMININE,
@@ -45,7 +46,7 @@ const DERIVED_PERSONS = {
 // A noun whose rarer article gender reaches both minimums is a homograph with two genders.
 const MINIMUM_ARTICLE_COUNT = 2;
 const MINIMUM_ARTICLE_SHARE = 0.15;
-const RELIABLE_ENDING_PATTERN = /(a|iun|dad|tad|ment|er|el|adi|et|ist|issem|em|i|al|at|ar)$/;
+const RELIABLE_ENDING_PATTERN = /(a|[^l]iun|dad|tad|ment|er|el|adi|et|ist|issem|em|i|al|at|ar)$/;
 
 function readCells(row, columns) {
   return columns.map((column) => splitAlternatives(row[column]));
@@ -69,7 +70,8 @@ function resolveGender(row, consultGender) {
     return consultGender === row.gender ? row.gender : null;
   }
   const isUnreliable =
-    row.gender_evidence === 'ending-guess' && !RELIABLE_ENDING_PATTERN.test(row.lemma);
+    row.gender_evidence === 'ending-guess' &&
+    (!RELIABLE_ENDING_PATTERN.test(row.lemma) || COMPOUND_PATTERN.test(row.lemma));
   return isUnreliable ? null : row.gender;
 }
 

@@ -21,7 +21,7 @@ import {
 import { createFault } from './createFault.mjs';
 
 const PARTICIPLE_PATTERN = /([ai]u|[ai]da|ai|tga?|ess|essa|[ie][ae]rta?|scrett?a?|schiet)s?$/;
-const MEASURE_NOUNS = createWordSet('tec pèr pau zic');
+const MEASURE_NOUNS = createWordSet('tec pèr pau zic tozzel');
 // Without a determiner these nouns qualify the adjective: per part, dus meters.
 const QUALIFYING_NOUNS = createWordSet('part colur meter meters kilometers onns');
 const LANGUAGE_NAMES = createWordSet(
@@ -131,10 +131,15 @@ function canBePredicate(adjective, phrase) {
     return values.includes(PREDICATIVE) && hasOverlap(lemmas, OBJECT_PREDICATE_VERBS);
   }
   const verb = tokens.findLast((token) => token.isLikelyVerb && !isNoun(token));
+  const isRelational = RELATIONAL_ADJECTIVE_PATTERN.test(adjective.form);
   const subject = verb && findSubject(verb);
-  return subject
-    ? hasOverlap(subject.predicates, values)
-    : hasPreposition || values.includes(PREDICATIVE);
+  if (subject) {
+    return hasOverlap(subject.predicates, values) && !(hasPreposition && isRelational);
+  }
+  return (
+    !isRelational &&
+    (values.includes(PREDICATIVE) || (hasPreposition && !values.includes(MASCULINE)))
+  );
 }
 
 /** True if `token` can be the object of "speak" or "learn": cheu tschontscha la glieud romontsch. */

@@ -10,7 +10,9 @@ import {
 import { DETERMINERS } from '../lexicon/functionWords.mjs';
 import { isNounEgl, listNominalInflections, parseNounPhrase } from '../syntax/nounPhrases.mjs';
 import {
-  isAdjectival,
+  hasVerbInClause,
+  isConjunction,
+  isCopula,
   isNoun,
   isPreposition,
   skipAdverbs,
@@ -19,6 +21,10 @@ import {
 } from '../syntax/tokenQueries.mjs';
 import { createFault } from './createFault.mjs';
 
+const ATTRIBUTIVE_DEMONSTRATIVES = new Map([
+  ['quel', 'quei'],
+  ['tschel', 'tschei'],
+]);
 const NUMERAL_INFLECTIONS = { dus: [MASCULINE_PLURAL], duas: [FEMININE_PLURAL] };
 
 /** True if the determiner can be a pronoun, with `head` as its predicate or participle. */
@@ -26,12 +32,19 @@ function canBePronounAndPredicate({ determiner, adjectives, head }) {
   if (determiner.determiner.kind !== 'demonstrative' || isPreposition(determiner.previous)) {
     return false;
   }
-  const followsCopula = determiner.previous.verbLemmas.includes('esser');
-  const isPredicate = adjectives.length === 0 && isAdjectival(head);
-  return (
-    (isPredicate && !determiner.previous.isBoundary) ||
-    (determiner.form === 'quei' && followsCopula && !isAdjectival(skipAdverbs(head.next)))
-  );
+  if (determiner.previous.isBoundary) {
+    return false;
+  }
+  const canBeUninflected = adjectives.length === 0 && head.adjectiveInflections.includes(MASCULINE);
+  // A predicate noun ends its phrase: ei quei aua?
+  const canBePredicateNoun =
+    determiner.form === 'quei' &&
+    isCopula(determiner.previous) &&
+    (head.next.isBoundary ||
+      isPreposition(head.next) ||
+      isConjunction(head.next) ||
+      head.form === 'caussa');
+  return canBeUninflected || canBePredicateNoun;
 }
 
 function listAgreeingForms({ paradigm = {} }, inflections) {
@@ -127,7 +140,7 @@ export function checkArticleBeforePossessive(token) {
 }
 
 export function checkDemonstrativeForm(token) {
-  const expected = { quel: 'quei', tschel: 'tschei' }[token.form];
+  const expected = ATTRIBUTIVE_DEMONSTRATIVES.get(token.form);
   const phrase = expected && parseNounPhrase(token.next);
   if (!phrase || phrase.determiner || !phrase.inflections.includes(MASCULINE)) {
     return null;
@@ -138,7 +151,11 @@ export function checkDemonstrativeForm(token) {
     next.participleLemmas.length > 0 ||
     next.adjectiveInflections.includes(PREDICATIVE) ||
     next.isInfinitive;
-  if (canBePredicate && !isPreposition(previous)) {
+  if (
+    canBePredicate &&
+    (!isPreposition(previous) ||
+      (next.isLikelyVerb && !hasVerbInClause(next) && !next.next.isBoundary))
+  ) {
     return null;
   }
   return createFault('demonstrative-form', [token, next], `expected "${expected}" before a noun`);

@@ -19,7 +19,7 @@ function isElisionOptional({ form, next }) {
   return (
     form.endsWith('che') &&
     !isPersonalPronoun(next) &&
-    !next.determiner &&
+    !['definite', 'indefinite'].includes(next.determiner?.kind) &&
     !['ei', 'ein'].includes(next.form)
   );
 }

@@ -126,7 +126,9 @@ function canBeUninflected(predicate, subject) {
   // A role or rank is a noun, without -s: el vegn pur.
   const isRole = ROLE_NOUNS.has(form) && subject.predicates.includes(PREDICATIVE);
   const modifiesPreposition = form === 'cuort' && ['avon', 'suenter'].includes(next.form);
+  const isTutAuter = form === 'auter' && predicate.previous.form === 'tut';
   return (
+    isTutAuter ||
     INVARIABLE_PREDICATES.has(form) ||
     isRole ||
     modifiesPreposition ||

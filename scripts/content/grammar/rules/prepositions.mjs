@@ -17,7 +17,8 @@ const RUMANTSCH_GRISCHUN_FORMS = new Map([
 
 export function checkFusedPreposition(token) {
   const { form, next } = token;
-  if (RUMANTSCH_GRISCHUN_FORMS.has(form)) {
+  const isInsideName = token.previous.nameKind && next.nameKind;
+  if (RUMANTSCH_GRISCHUN_FORMS.has(form) && !isInsideName) {
     return createFault(
       'fused-preposition',
       [token],

@@ -8,6 +8,7 @@ import {
   isNoun,
   isPersonalPronoun,
   isPreposition,
+  isUnambiguousVerb,
   startsClause,
 } from './tokenQueries.mjs';
 
@@ -46,7 +47,9 @@ export function isLocativeArticle(token) {
     next.form.endsWith('a') &&
     !next.next.isBoundary &&
     !hasVerbInClause(next);
-  const canBeVerb = next.isLikelyVerb || next.persons.includes(person) || canBeUnlistedVerb;
+  const canBeVerb =
+    !isUnambiguousVerb(previous) &&
+    (next.isLikelyVerb || next.persons.includes(person) || canBeUnlistedVerb);
   if (hasSubject && canBeFiniteVerb(previous)) {
     return !canBePredicate && !next.canBeAdverb;
   }
@@ -93,7 +96,7 @@ export function isDeterminer(token) {
 /** True if `token` is an adjective in front of its noun. */
 export function modifiesNextNoun(token) {
   const { next } = token;
-  if (isPreposition(token) && !token.previous.determiner) {
+  if (isPreposition(token) && !(token.form === 'davos' && token.previous.determiner)) {
     return false;
   }
   const isUsuallyPrenominal = token.adjectiveLemmas.some((lemma) =>

@@ -5,7 +5,7 @@ const SENTENCE_END_PATTERN = /[.!?:…«"„“‹–—]/;
 /**
  * Returns the words of `text` as tokens that carry their lexicon entry. `previous` and `next` link
  * words that only a space separates; at punctuation they lead to a boundary token, whose `form` is
- * empty and whose links lead to itself.
+ * empty and whose links lead to itself. `nextAfterComma` links across a comma.
  */
 export function tokenizeText(text, lexicon) {
   const boundary = { ...lexicon.emptyEntry, text: '', isBoundary: true };
