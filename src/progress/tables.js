@@ -98,9 +98,10 @@ function mergeSettings(older, newer) {
   };
 }
 
-// A substitute card restarts at interval 0, so the longer interval carries the real history.
-function pickLongerInterval(older, newer) {
-  return newer.intervalDays > older.intervalDays ? newer : older;
+// A substitute card starts as a new card or as a possibly outdated copy from the XP log.
+// It wins only if it has a longer interval and has missed no lapse.
+function mergeCard(older, newer) {
+  return newer.intervalDays > older.intervalDays && newer.lapses >= older.lapses ? newer : older;
 }
 
 // A substitute day is rebuilt from the XP log, so adding the two amounts would double XP.
@@ -122,7 +123,7 @@ export const TABLES = {
   lessonProgress: defineMapTable('lessonId', isLessonProgress),
   dialogueProgress: defineMapTable('dialogueId', isDialogueProgress),
   cards: {
-    ...defineMapTable('wordId', isCard, pickLongerInterval),
+    ...defineMapTable('wordId', isCard, mergeCard),
     columns: ['wordId', 'ease', 'intervalDays', 'dueAt', 'reps', 'lapses', 'mastered'],
   },
   badges: defineMapTable('id', isBadge),

@@ -1,0 +1,26 @@
+// Large tables are stored as one array per field. Compared with an array of records, that halves
+// both the size and the time spent in JSON.stringify and JSON.parse.
+
+/** Returns `{ [field]: values }` for each of `fields`. A missing value becomes null. */
+export function convertToColumns(records, fields) {
+  return Object.fromEntries(
+    fields.map((field) => [field, records.map((record) => record[field] ?? null)]),
+  );
+}
+
+/** Reverses `convertToColumns`. Throws unless each of `fields` is an array of the same length. */
+export function convertToRecords(columns, fields) {
+  const records = columns[fields[0]].map(() => ({}));
+  for (const field of fields) {
+    const values = columns[field];
+    if (!Array.isArray(values) || values.length !== records.length) {
+      throw new TypeError(`Column ${field} must be an array of ${records.length} values`);
+    }
+    values.forEach((value, index) => {
+      if (value !== null) {
+        records[index][field] = value;
+      }
+    });
+  }
+  return records;
+}
