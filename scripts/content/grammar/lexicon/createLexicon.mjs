@@ -9,11 +9,19 @@ import {
   PREPOSITIONS,
   QUANTIFIER_DECLENSIONS,
   SUBORDINATORS,
+  TWO_GENDER_NOUNS,
 } from './functionWords.mjs';
 import { guessReadings } from './guessReadings.mjs';
 import { indexCourseWords } from './indexCourseWords.mjs';
 import { indexReference } from './indexReference.mjs';
-import { ADJECTIVE_INFLECTIONS, FEMININE, FEMININE_PLURAL, MASCULINE } from './inflections.mjs';
+import {
+  ADJECTIVE_INFLECTIONS,
+  FEMININE,
+  FEMININE_PLURAL,
+  MASCULINE,
+  PLURALS,
+  SINGULARS,
+} from './inflections.mjs';
 import { addConjugation, addDeclension, addReading } from './readings.mjs';
 
 // A verb this many times rarer than its nominal homograph is not the likely reading.
@@ -44,6 +52,10 @@ function indexClosedClasses() {
       inflections: ADJECTIVE_INFLECTIONS,
       forms,
     });
+  }
+  for (const lemma of TWO_GENDER_NOUNS) {
+    addReading(index, lemma, { category: 'noun', lemma, values: SINGULARS });
+    addReading(index, `${lemma}s`, { category: 'noun', lemma, values: PLURALS });
   }
   addReading(index, 'ga', { category: 'noun', lemma: 'ga', values: [FEMININE, FEMININE_PLURAL] });
   return index;

@@ -122,6 +122,9 @@ export const OTHER_FUNCTION_WORDS = createWordSet(`
   mei tei mi se na quel tschel tut nuot enzatgei zatgei enzatgi mintgin dapli si giu ora o
   naven anavos vinavon anavon ton digls gl'`);
 
+/** Nouns whose gender depends on their sense or referent. */
+export const TWO_GENDER_NOUNS = ['tema', 'collega', 'parsura'];
+
 /** Quantifying adjectives, in the order of ADJECTIVE_INFLECTIONS. */
 export const QUANTIFIER_DECLENSIONS = [
   'auter auters autra auters autras',

@@ -41,6 +41,17 @@ function addVerb(index, { headword: lemma }, forms) {
   addReading(index, forms.imperative, { category: 'imperative', lemma });
   addReading(index, forms.gerund, { category: 'gerund', lemma });
   TENSES.forEach((tense) => addConjugation(index, lemma, forms[tense]));
+  // The subjunctives of nus and vus have variants that equal those of els and ti.
+  addReading(index, forms.subjunctive?.[PERSONS.indexOf('els')], {
+    category: 'verb',
+    lemma,
+    values: ['nus'],
+  });
+  addReading(index, forms.subjunctive?.[PERSONS.indexOf('ti')], {
+    category: 'verb',
+    lemma,
+    values: ['vus'],
+  });
   addDeclension(index, {
     category: 'participle',
     lemma,

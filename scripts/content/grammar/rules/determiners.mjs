@@ -15,7 +15,6 @@ import {
   isCopula,
   isNoun,
   isPreposition,
-  skipAdverbs,
   startsWithConsonant,
   startsWithVowel,
 } from '../syntax/tokenQueries.mjs';

@@ -26,9 +26,9 @@ import { ADVERBIAL_ADJECTIVES } from './adjectives.mjs';
 import { createFault } from './createFault.mjs';
 
 // Adverbs that follow a copula and are spelled like an adjective.
-const INVARIABLE_PREDICATES = createWordSet(
-  'mal ditg tard baul lunsch datier maneivel damaneivel avunda spert plaun direct dabia pauc meins grad miez vieti nundetg mender dretg seniester rodund immediat',
-);
+const INVARIABLE_PREDICATES = createWordSet(`
+  mal ditg tard baul lunsch datier maneivel damaneivel avunda spert plaun direct dabia pauc
+  meins grad miez vieti nundetg mender dretg seniester sez tuts tons mesa rodund immediat`);
 const ROLE_NOUNS = createWordSet('pur deputau emploiau delegau emprem secund tierz');
 
 function isAdverbial(token) {
