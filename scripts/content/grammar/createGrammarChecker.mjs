@@ -55,9 +55,16 @@ const TOKEN_RULES = [
 ];
 
 function applyRules(rules, inputs, options) {
-  return inputs.flatMap((input) =>
-    rules.map((checkRule) => checkRule(input, options)).filter(Boolean),
-  );
+  const faults = [];
+  for (const checkRule of rules) {
+    for (const input of inputs) {
+      const fault = checkRule(input, options);
+      if (fault) {
+        faults.push(fault);
+      }
+    }
+  }
+  return faults;
 }
 
 function isFirstOnItsSpan(fault, index, faults) {

@@ -78,7 +78,7 @@ function resolveGender(row, consultGender) {
 /** True for a row whose lemma is a plural; its gender is then guessed from the wrong ending. */
 function isPluralRow({ lemma, gender_evidence: evidence }, nouns) {
   const hasSingularRow = /[^s]s$/.test(lemma) && nouns.has(lemma.slice(0, -1).toLowerCase());
-  return evidence === 'ending-guess' && (hasSingularRow || /..as$/.test(lemma));
+  return evidence === 'ending-guess' && (hasSingularRow || /[aeiou].*as$/.test(lemma));
 }
 
 function addNoun(index, row, consultGender) {
