@@ -27,13 +27,11 @@ function printUsage(usageFindings, listsUsage) {
     console.log('Part 4 (usage) did not run: the reference has no open/frequency.tsv.');
     return;
   }
-  const lines = formatFaults(usageFindings);
   if (listsUsage) {
-    lines.forEach((line) => console.log(line));
+    formatFaults(usageFindings).forEach((line) => console.log(line));
   }
-  console.log(
-    `Usage findings: ${lines.length} (advisory${listsUsage ? '' : '; --usage lists them'})`,
-  );
+  const advice = listsUsage ? '' : '; --usage lists them';
+  console.log(`Usage findings: ${usageFindings.length} (advisory${advice})`);
 }
 
 /** Prints everything in a result of `checkCourse` except its faults. */
