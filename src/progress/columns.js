@@ -1,5 +1,5 @@
-// Large tables are stored as one array per field. Compared with an array of records, that halves
-// both the size and the time spent in JSON.stringify and JSON.parse.
+// Large tables are stored as one array per field. That is smaller than an array of records, and
+// faster in JSON.stringify and JSON.parse.
 
 /** Returns `{ [field]: values }` for each of `fields`. A missing value becomes null. */
 export function convertToColumns(records, fields) {

@@ -12,6 +12,7 @@ import {
   assertOtherDaysUnchanged,
   assertTablesAgree,
   createModel,
+  findUnloggedMetDate,
   recordCompletion,
   recordGrade,
   recordPractice,
@@ -22,6 +23,7 @@ import {
 export async function createFaultSimulation(outline) {
   const device = createDevice({ outline });
   const { clock } = device;
+  const unsavedMetDates = new Set();
   let app;
   let model;
   let exportedState;
@@ -138,7 +140,10 @@ export async function createFaultSimulation(outline) {
       const startingRun = run;
       const stateIndex = run.states.length - 1;
       app.actions.flushWrites().then((isSaved) => {
-        startingRun.savedIndex = isSaved ? stateIndex : startingRun.savedIndex;
+        if (isSaved) {
+          startingRun.savedIndex = stateIndex;
+          unsavedMetDates.clear();
+        }
       });
       return runPendingTasks();
     },
@@ -162,7 +167,12 @@ export async function createFaultSimulation(outline) {
 
       await launchProcess(flakyTableName);
       assert.deepEqual(app.getState().damagedTables, []);
+      const metDate = findUnloggedMetDate(app.getState());
+      if (metDate) {
+        unsavedMetDates.add(metDate);
+      }
       assertNothingLost(app.getState(), {
+        unsavedMetDates,
         states: states.slice(savedIndex),
         currentStates: states.slice(Math.max(savedIndex, replacedIndex)),
       });

@@ -95,12 +95,20 @@ export function assertTablesAgree(state, outline) {
   }
 }
 
+/** Returns the credited date if `state` has it met although its last XP event does not. */
+export function findUnloggedMetDate(state) {
+  const date = getCreditedDate(state.dayRecords, state.today);
+  const lastEvent = state.xpEvents.findLast((event) => event.date === date);
+  return getDayOutcome(state, date).goalMet && !lastEvent.goalMet ? date : undefined;
+}
+
 /**
  * Asserts that each part of `recovered` is at least as new as the last confirmed save.
  * `states` runs from that save to the kill. `currentStates` is the part of it since the last
- * committed reset or import.
+ * committed reset or import. `unsavedMetDates` holds the days that a launch marked as met with no
+ * save confirmed since.
  */
-export function assertNothingLost(recovered, { states, currentStates }) {
+export function assertNothingLost(recovered, { states, currentStates, unsavedMetDates }) {
   function filterMatches(description, candidates, selectValue) {
     const value = selectValue(recovered);
     const matches = candidates.filter((state) => isDeepStrictEqual(selectValue(state), value));
@@ -125,8 +133,7 @@ export function assertNothingLost(recovered, { states, currentStates }) {
     const candidates = listStatesSince((event) => event.card?.wordId === wordId);
     filterMatches(`Card ${wordId}`, candidates, (state) => normalizeCard(state.cards.get(wordId)));
   }
-  const creditedDate = getCreditedDate(recovered.dayRecords, recovered.today);
-  for (const date of [...recovered.dayRecords.keys()].filter((key) => key !== creditedDate)) {
+  for (const date of [...recovered.dayRecords.keys()].filter((key) => !unsavedMetDates.has(key))) {
     const candidates = listStatesSince((event) => event.date === date);
     filterMatches(`Day ${date}`, candidates, (state) => getDayOutcome(state, date));
   }

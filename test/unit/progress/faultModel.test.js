@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { TABLE_NAMES } from '../../../src/progress/tables';
 import { GRADES } from '../../../src/rules/schedule';

@@ -147,3 +147,14 @@ test('launch does not replay an XP event over a later unpaid grade', async () =>
   const { getState } = await saveAndRelaunch(app);
   expect(getState().cards.get('word1').intervalDays).toBe(3);
 });
+
+test('launch meets a lowered goal whose day record was not saved', async () => {
+  const app = await launchApp();
+  app.actions.completeFirstRun({ metaLang: 'en', dailyGoal: 100 });
+  app.actions.finishLesson('lesson-1', 'session');
+  app.actions.updateSettings({ dailyGoal: 50 });
+  app.faults.failWrites((key) => key === getTableKey('dayRecords'));
+  await runPendingTasks();
+  const { getState } = await relaunchApp(app);
+  expect([...getState().dayRecords.values()]).toMatchObject([{ xp: 50, goalMet: true }]);
+});

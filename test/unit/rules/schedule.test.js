@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { isCard } from '../../../src/progress/validators';
 import { getGradeOutcomes, GRADES, isCardDue } from '../../../src/rules/schedule';
