@@ -1,6 +1,7 @@
 import path from 'node:path';
 
 import { buildBundle } from './bundle/buildBundle.mjs';
+import { packBundle } from './bundle/packBundle.mjs';
 import { writeBundle } from './bundle/writeBundle.mjs';
 import { checkIds } from './checks/checkIds.mjs';
 import { printFaults } from './cli/printCheckReport.mjs';
@@ -27,7 +28,7 @@ function runBuild(options) {
 
   const bundle = buildBundle(content, { isChecked: true });
   const outputDirectory = path.resolve(options.output);
-  writeBundle(bundle, outputDirectory);
+  writeBundle({ ...bundle, ...packBundle(bundle) }, outputDirectory);
   console.log(`Built content ${bundle.manifest.contentVersion} in ${formatPath(outputDirectory)}`);
   return true;
 }

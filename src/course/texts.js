@@ -1,0 +1,11 @@
+import packedDialogues from '../../assets/course/packed/dialogues.json';
+import packedLanguageSection from '../../assets/course/packed/language.json';
+import packedNotes from '../../assets/course/packed/notes.json';
+import { memoize } from './memoize';
+import { createRecordReader } from './packing';
+
+export const getNote = createRecordReader(packedNotes);
+
+export const getDialogue = createRecordReader(packedDialogues);
+
+export const getLanguageSection = memoize(() => JSON.parse(packedLanguageSection.value));
