@@ -24,26 +24,43 @@ function countRecords(table, predicate) {
   return [...table.values()].filter(predicate).length;
 }
 
+/** Lists the lessons that a stage's badge requires. Undefined when `metric` is not a stage. */
+function listStageLessonIds(metric, outline) {
+  return metric === 'summit'
+    ? outline.lessons.map((lesson) => lesson.id)
+    : outline.chapters.find((chapter) => chapter.stage === metric)?.lessonIds;
+}
+
 /** Returns the current value of each badge metric. `valley`, `hut` and `summit` are 0 or 1. */
 export function getBadgeMetrics(progress, outline) {
   const isFinished = (lessonId) => progress.lessonProgress.has(lessonId);
-  const isStageFinished = (stage) =>
-    outline.chapters.some(
-      (chapter) => chapter.stage === stage && chapter.lessonIds.every(isFinished),
-    );
+  const isStageFinished = (stage) => listStageLessonIds(stage, outline)?.every(isFinished) ?? false;
   const finishedLessons = outline.lessons.filter((lesson) => isFinished(lesson.id));
 
   return {
     lessons: finishedLessons.length,
     valley: Number(isStageFinished('valley')),
     hut: Number(isStageFinished('hut')),
-    summit: Number(finishedLessons.length === outline.lessons.length),
+    summit: Number(isStageFinished('summit')),
     dialogues: outline.dialogues.filter(({ id }) => progress.dialogueProgress.has(id)).length,
     words: finishedLessons.reduce((sum, lesson) => sum + lesson.wordIds.length, 0),
     days: countRecords(progress.dayRecords, (dayRecord) => dayRecord.goalMet),
     mastered: countRecords(progress.cards, (card) => card.mastered),
     xp: getTotalXp(progress),
   };
+}
+
+/** Returns each badge with its `value` and `target`. A stage's badge counts its lessons. */
+export function listBadgeProgress(progress, outline) {
+  const metrics = getBadgeMetrics(progress, outline);
+  return BADGES.map((badge) => {
+    const lessonIds = listStageLessonIds(badge.metric, outline);
+    if (!lessonIds) {
+      return { ...badge, value: metrics[badge.metric], target: badge.threshold };
+    }
+    const finishedIds = lessonIds.filter((id) => progress.lessonProgress.has(id));
+    return { ...badge, value: finishedIds.length, target: lessonIds.length };
+  });
 }
 
 /**

@@ -1,4 +1,4 @@
-import { awardBadges, BADGES, getBadgeMetrics } from '../../../src/rules/badges';
+import { awardBadges, BADGES, getBadgeMetrics, listBadgeProgress } from '../../../src/rules/badges';
 import { buildDayRecords, buildProgress } from '../../helpers/progressRecords';
 import { createFullOutline } from '../../helpers/syntheticOutline';
 
@@ -33,6 +33,12 @@ test.each([
 test('the days metric counts met days in all, without rest days', () => {
   const dayRecords = buildDayRecords(['2026-06-01', '2027-01-04', '2027-01-06']);
   expect(getBadgeMetrics(buildProgress({ dayRecords }), OUTLINE).days).toBe(3);
+});
+
+test('the progress of a stage badge counts its lessons', () => {
+  const progress = buildProgress({ finishedLessons: OUTLINE.lessons.slice(0, 3) });
+  const valley = listBadgeProgress(progress, OUTLINE).find(({ id }) => id === 'valley');
+  expect(valley).toMatchObject({ value: 3, target: 5 });
 });
 
 test('a badge is kept when its metric falls below the threshold', () => {
