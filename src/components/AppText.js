@@ -1,0 +1,31 @@
+import { StyleSheet, Text } from 'react-native';
+
+import { createThemedStyleSheet } from '../theme/theme';
+import { TEXT_VARIANTS } from '../theme/typography';
+
+const mapValues = (object, transform) =>
+  Object.fromEntries(Object.entries(object).map(([key, value]) => [key, transform(value)]));
+
+/** `variant` is a key of TEXT_VARIANTS and `color` a palette token. */
+const AppText = ({ variant = 'body', color = 'ink', isCentered = false, style, ...textProps }) => {
+  const colorStyles = useColorStyles();
+
+  return (
+    <Text
+      maxFontSizeMultiplier={TEXT_VARIANTS[variant].maxScale}
+      style={[styles[variant], colorStyles[color], isCentered && styles.centered, style]}
+      {...textProps}
+    />
+  );
+};
+
+const useColorStyles = createThemedStyleSheet((colors) =>
+  mapValues(colors, (color) => ({ color })),
+);
+
+const styles = StyleSheet.create({
+  ...mapValues(TEXT_VARIANTS, (variant) => ({ ...variant.style, maxWidth: '100%' })),
+  centered: { textAlign: 'center' },
+});
+
+export default AppText;

@@ -1,0 +1,18 @@
+import { StyleSheet, View } from 'react-native';
+
+import AppText from './AppText';
+
+const Section = ({ title, children }) => (
+  <View style={styles.section}>
+    <AppText role="heading" aria-level={2} variant="label" color="muted">
+      {title}
+    </AppText>
+    {children}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  section: { gap: 10, paddingTop: 6 },
+});
+
+export default Section;
