@@ -1,0 +1,7 @@
+const { createMetroConfig } = require('../scripts/createMetroConfig');
+
+const config = createMetroConfig(__dirname);
+// See serveLottieLocally.js.
+config.resolver.assetExts.push('wasm');
+
+module.exports = config;

@@ -1,0 +1,5 @@
+import { getLocales } from 'expo-localization';
+
+export function listDeviceLanguages() {
+  return getLocales().map((locale) => locale.languageCode);
+}

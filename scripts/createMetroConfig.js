@@ -1,0 +1,15 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const path = require('node:path');
+
+/** Returns the Metro config for `projectRoot`, which is the repository or a directory inside it. */
+function createMetroConfig(projectRoot) {
+  const config = getDefaultConfig(projectRoot);
+  config.watchFolders = [path.dirname(__dirname)];
+  // Inline requires defer each module, course data included, until its first use.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+  });
+  return config;
+}
+
+module.exports = { createMetroConfig };

@@ -1,0 +1,49 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import BarAction from '../../components/page/BarAction';
+import PageFrame from '../../components/page/PageFrame';
+import { getSearchIndex } from '../../course/search/searchCourse';
+import { useStrings } from '../../strings/useStrings';
+import AlphabeticalList from './AlphabeticalList';
+import SearchField from './SearchField';
+import SearchResults from './SearchResults';
+
+// After the first paint, and before the learner can reach the keyboard.
+const INDEX_WARMUP_DELAY_MS = 150;
+
+const DictionaryPage = ({ navigation, route }) => {
+  const strings = useStrings();
+  const linkedQuery = route.params?.q ?? '';
+  const [input, setInput] = useState({ linkedQuery, query: linkedQuery });
+  // A new link replaces whatever was typed.
+  const query = input.linkedQuery === linkedQuery ? input.query : linkedQuery;
+
+  useEffect(() => {
+    const timer = setTimeout(getSearchIndex, INDEX_WARMUP_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  const readerAction = (
+    <BarAction
+      icon="reader-outline"
+      label={strings.reader.title}
+      onPress={() => navigation.navigate('Reader')}
+    />
+  );
+
+  return (
+    <PageFrame title={strings.tabs.Dictionary} tab="Dictionary" action={readerAction}>
+      <SearchField query={query} onChange={(text) => setInput({ linkedQuery, query: text })} />
+      <View style={styles.list}>
+        {query.trim() === '' ? <AlphabeticalList /> : <SearchResults query={query} />}
+      </View>
+    </PageFrame>
+  );
+};
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+});
+
+export default DictionaryPage;
