@@ -11,8 +11,8 @@ words:
     gender: m
     plural: cuolms
     pronunciation: kuəlm
-    meanings: { en: [ mountain ], de: [ Berg ], it: [ monte, montagna ], fr: [ montagne, mont ] }
-    synonyms: [ muntogna ]
+    meanings: { en: [mountain], de: [Berg], it: [monte, montagna], fr: [montagne, mont] }
+    synonyms: [muntogna]
     sentence: Il Mundaun ei il cuolm sur Glion.
     sentenceMeanings:
       en: The Mundaun is the mountain above Ilanz.
@@ -25,7 +25,7 @@ words:
     gender: f
     plural: muntognas
     pronunciation: munˈtɔɲə
-    meanings: { en: [ mountain, mountain range ], de: [ Berg, Gebirge ], it: [ montagna, catena montuosa ], fr: [ montagne, massif ] }
+    meanings: { en: [mountain, mountain range], de: [Berg, Gebirge], it: [montagna, catena montuosa], fr: [montagne, massif] }
     sentence: Vas ti pli bugen alla mar ni ellas muntognas?
     sentenceForm: muntognas
     sentenceMeanings:
@@ -46,7 +46,7 @@ words:
     gender: m
     plural: pézs
     pronunciation: pets
-    meanings: { en: [ peak, tip ], de: [ Gipfel, Spitze ], it: [ cima, punta ], fr: [ sommet, pointe ] }
+    meanings: { en: [peak, tip], de: [Gipfel, Spitze], it: [cima, punta], fr: [sommet, pointe] }
     sentence: Aunc diesch minutas, lu essan nus sil péz!
     sentenceMeanings:
       en: Ten more minutes and we'll be on the peak!
@@ -59,7 +59,7 @@ words:
     gender: f
     plural: vals
     pronunciation: val
-    meanings: { en: [ valley ], de: [ Tal ], it: [ valle ], fr: [ vallée ] }
+    meanings: { en: [valley], de: [Tal], it: [valle], fr: [vallée] }
     sentence: Vrin ei il davos vitg dalla val.
     sentenceMeanings:
       en: Vrin is the last village in the valley.
@@ -72,7 +72,7 @@ words:
     gender: m
     plural: pass
     pronunciation: pas
-    meanings: { en: [ mountain pass, step ], de: [ Pass, Schritt ], it: [ passo, valico ], fr: [ col, pas ] }
+    meanings: { en: [mountain pass, step], de: [Pass, Schritt], it: [passo, valico], fr: [col, pas] }
     sentence: Suenter Sedrun va il tren sur in ault pass.
     sentenceMeanings:
       en: After Sedrun the train goes over a high mountain pass.
@@ -87,7 +87,7 @@ words:
     pronunciation: krap
     forms:
       collective: crappa
-    meanings: { en: [ stone ], de: [ Stein ], it: [ sasso, pietra ], fr: [ pierre, caillou ] }
+    meanings: { en: [stone], de: [Stein], it: [sasso, pietra], fr: [pierre, caillou] }
     sentence: Spetga, jeu hai in crap el calzer!
     sentenceMeanings:
       en: Wait, I've got a stone in my shoe!
@@ -109,7 +109,7 @@ words:
     pronunciation: ɡrep
     forms:
       collective: greppa
-    meanings: { en: [ rock, cliff ], de: [ Fels ], it: [ roccia, rupe ], fr: [ rocher, falaise ] }
+    meanings: { en: [rock, cliff], de: [Fels], it: [roccia, rupe], fr: [rocher, falaise] }
     sentence: La veglia tuor stat sin in grep sur il Rein.
     sentenceMeanings:
       en: The old tower stands on a rock above the Rhine.
@@ -124,7 +124,7 @@ words:
     gender: m
     plural: glatschers
     pronunciation: ɡləˈtʃer
-    meanings: { en: [ glacier ], de: [ Gletscher ], it: [ ghiacciaio ], fr: [ glacier ] }
+    meanings: { en: [glacier], de: [Gletscher], it: [ghiacciaio], fr: [glacier] }
     sentence: Il glatscher da Medel vegn mintga onn pli pigns.
     sentenceMeanings:
       en: The Medel glacier gets smaller every year.
@@ -137,7 +137,7 @@ words:
     gender: m
     plural: lags
     pronunciation: lak
-    meanings: { en: [ lake ], de: [ See ], it: [ lago ], fr: [ lac ] }
+    meanings: { en: [lake], de: [See], it: [lago], fr: [lac] }
     sentence: L'aua dil lag ei memia freida per far bogn.
     sentenceMeanings:
       en: The water in the lake is too cold for a swim.
@@ -150,7 +150,7 @@ words:
     gender: m
     plural: uals
     pronunciation: wal
-    meanings: { en: [ stream, brook ], de: [ Bach ], it: [ ruscello ], fr: [ ruisseau ] }
+    meanings: { en: [stream, brook], de: [Bach], it: [ruscello], fr: [ruisseau] }
     sentence: Ils affons seglian sur igl ual, els drovan negina punt.
     sentenceMeanings:
       en: The children jump over the stream; they don't need a bridge.
@@ -163,7 +163,7 @@ words:
     gender: m
     plural: flums
     pronunciation: flum
-    meanings: { en: [ river ], de: [ Fluss ], it: [ fiume ], fr: [ fleuve, rivière ] }
+    meanings: { en: [river], de: [Fluss], it: [fiume], fr: [fleuve, rivière] }
     sentence: Il Rein ei il pli grond flum dalla Surselva.
     sentenceMeanings:
       en: The Rhine is the biggest river in the Surselva.
@@ -176,7 +176,7 @@ words:
     gender: f
     plural: spundas
     pronunciation: ˈʃpundə
-    meanings: { en: [ slope, hillside ], de: [ Hang, Abhang ], it: [ pendio, versante ], fr: [ pente, versant ] }
+    meanings: { en: [slope, hillside], de: [Hang, Abhang], it: [pendio, versante], fr: [pente, versant] }
     sentence: Ils buobs cuoran dalla spunda giu tochen tiel lag.
     sentenceMeanings:
       en: The boys run down the slope to the lake.
@@ -191,7 +191,7 @@ words:
     gender: f
     plural: cuntradas
     pronunciation: kunˈtradə
-    meanings: { en: [ landscape, area ], de: [ Landschaft, Gegend ], it: [ paesaggio, zona ], fr: [ paysage, contrée ] }
+    meanings: { en: [landscape, area], de: [Landschaft, Gegend], it: [paesaggio, zona], fr: [paysage, contrée] }
     sentence: Ils turists fan fotos dalla biala cuntrada.
     sentenceMeanings:
       en: The tourists take photos of the beautiful landscape.
@@ -204,7 +204,7 @@ words:
     gender: f
     plural: vestas
     pronunciation: ˈveʃtə
-    meanings: { en: [ view, cheek ], de: [ Aussicht, Wange ], it: [ vista, guancia ], fr: [ vue, joue ] }
+    meanings: { en: [view, cheek], de: [Aussicht, Wange], it: [vista, guancia], fr: [vue, joue] }
     sentence: Haveis Vus ina combra cun vesta sil lag?
     sentenceMeanings:
       en: Do you have a room with a view of the lake?
@@ -227,7 +227,7 @@ words:
       masculinePlural: teis
       femininePlural: teissas
       predicative: teis
-    meanings: { en: [ steep ], de: [ steil ], it: [ ripido ], fr: [ raide, escarpé ] }
+    meanings: { en: [steep], de: [steil], it: [ripido], fr: [raide, escarpé] }
     sentence: Quella via ei memia teissa per miu velo.
     sentenceForm: teissa
     sentenceMeanings:
@@ -244,7 +244,7 @@ words:
       masculinePlural: bass
       femininePlural: bassas
       predicative: bass
-    meanings: { en: [ low ], de: [ niedrig ], it: [ basso ], fr: [ bas ] }
+    meanings: { en: [low], de: [niedrig], it: [basso], fr: [bas] }
     sentence: Quella meisa ei memia bassa per in um aschi grond.
     sentenceForm: bassa
     sentenceMeanings:
@@ -262,7 +262,7 @@ words:
       femininePlural: profundas
       predicative: profunds
       adverb: profundamein
-    meanings: { en: [ deep ], de: [ tief ], it: [ profondo ], fr: [ profond ] }
+    meanings: { en: [deep], de: [tief], it: [profondo], fr: [profond] }
     sentence: Resta sper la riva, cheu ei l'aua profunda!
     sentenceForm: profunda
     sentenceMeanings:
@@ -274,7 +274,7 @@ words:
     headword: sisum
     pos: adverb
     pronunciation: siˈsum
-    meanings: { en: [ at the top ], de: [ zuoberst ], it: [ in cima ], fr: [ tout en haut ] }
+    meanings: { en: [at the top], de: [zuoberst], it: [in cima], fr: [tout en haut] }
     sentence: L'ustria ei sisum il cuolm, buca giu ella val.
     sentenceMeanings:
       en: The inn is at the top of the mountain, not down in the valley.

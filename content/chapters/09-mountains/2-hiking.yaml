@@ -11,7 +11,7 @@ words:
     gender: f
     plural: camonas
     pronunciation: kəˈmɔnə
-    meanings: { en: [ hut, mountain hut ], de: [ Hütte, Berghütte ], it: [ capanna, rifugio ], fr: [ cabane, refuge ] }
+    meanings: { en: [hut, mountain hut], de: [Hütte, Berghütte], it: [capanna, rifugio], fr: [cabane, refuge] }
     hint:
       en: where hikers and climbers spend the night
       de: wo man auf einer Bergtour übernachtet
@@ -29,7 +29,7 @@ words:
     gender: f
     plural: sendas
     pronunciation: ˈsɛndə
-    meanings: { en: [ path, footpath ], de: [ Pfad, Fussweg, Wanderweg ], it: [ sentiero ], fr: [ sentier ] }
+    meanings: { en: [path, footpath], de: [Pfad, Fussweg, Wanderweg], it: [sentiero], fr: [sentier] }
     sentence: Ina senda stretga meina dil vitg alla camona.
     sentenceMeanings:
       en: A narrow path leads from the village to the hut.
@@ -49,7 +49,7 @@ words:
     gender: f
     plural: turas
     pronunciation: ˈturə
-    meanings: { en: [ tour, excursion ], de: [ Tour, Ausflug ], it: [ gita, escursione ], fr: [ excursion, randonnée ] }
+    meanings: { en: [tour, excursion], de: [Tour, Ausflug], it: [gita, escursione], fr: [excursion, randonnée] }
     sentence: Ier havein nus fatg ina liunga tura ellas muntognas.
     sentenceMeanings:
       en: Yesterday we went on a long excursion in the mountains.
@@ -62,14 +62,14 @@ words:
     pronunciation: vjənˈdar
     auxiliary: haver
     forms:
-      present: [ viandeschel, viandeschas, viandescha, viandein, viandeis, viandeschan ]
-      imperfect: [ viandavel, viandavas, viandava, viandavan, viandavas, viandavan ]
-      conditional: [ viandass, viandasses, viandass, viandassen, viandasses, viandassen ]
-      subjunctive: [ viandeschi, viandeschies, viandeschi, viandeien, viandeies, viandeschien ]
-      participle: [ viandau, viandaus, viandada, viandai, viandadas ]
-      imperative: [ viandescha, viandei ]
+      present: [viandeschel, viandeschas, viandescha, viandein, viandeis, viandeschan]
+      imperfect: [viandavel, viandavas, viandava, viandavan, viandavas, viandavan]
+      conditional: [viandass, viandasses, viandass, viandassen, viandasses, viandassen]
+      subjunctive: [viandeschi, viandeschies, viandeschi, viandeien, viandeies, viandeschien]
+      participle: [viandau, viandaus, viandada, viandai, viandadas]
+      imperative: [viandescha, viandei]
       gerund: viandond
-    meanings: { en: [ to hike ], de: [ wandern ], it: [ fare escursioni ], fr: [ faire de la randonnée ] }
+    meanings: { en: [to hike], de: [wandern], it: [fare escursioni], fr: [faire de la randonnée] }
     sentence: La dumengia viandein nus bugen tras la Ruinaulta.
     sentenceForm: viandein
     sentenceMeanings:
@@ -83,14 +83,14 @@ words:
     pronunciation: ˈrɛjvər
     auxiliary: esser
     forms:
-      present: [ reivel, reivas, reiva, revein, reveis, reivan ]
-      imperfect: [ revevel, revevas, reveva, revevan, revevas, revevan ]
-      conditional: [ revess, revesses, revess, revessen, revesses, revessen ]
-      subjunctive: [ reivi, reivies, reivi, reveien, reveies, reivien ]
-      participle: [ reviu, revius, revida, revi, revidas ]
-      imperative: [ reiva, revei ]
+      present: [reivel, reivas, reiva, revein, reveis, reivan]
+      imperfect: [revevel, revevas, reveva, revevan, revevas, revevan]
+      conditional: [revess, revesses, revess, revessen, revesses, revessen]
+      subjunctive: [reivi, reivies, reivi, reveien, reveies, reivien]
+      participle: [reviu, revius, revida, revi, revidas]
+      imperative: [reiva, revei]
       gerund: revend
-    meanings: { en: [ to climb ], de: [ klettern ], it: [ arrampicarsi ], fr: [ grimper ] }
+    meanings: { en: [to climb], de: [klettern], it: [arrampicarsi], fr: [grimper] }
     sentence: Ursina reiva sil grep sco ina caura.
     sentenceForm: reiva
     sentenceMeanings:
@@ -109,7 +109,7 @@ words:
     gender: m
     plural: sacados
     pronunciation: səkəˈdɔs
-    meanings: { en: [ rucksack, backpack ], de: [ Rucksack ], it: [ zaino ], fr: [ sac à dos ] }
+    meanings: { en: [rucksack, backpack], de: [Rucksack], it: [zaino], fr: [sac à dos] }
     sentence: Il bab ha purtau miu sacados tochen sil péz.
     sentenceMeanings:
       en: Dad carried my rucksack all the way to the peak.
@@ -122,7 +122,7 @@ words:
     gender: f
     plural: sugas
     pronunciation: ˈsuɡə
-    meanings: { en: [ rope ], de: [ Seil ], it: [ corda, fune ], fr: [ corde ] }
+    meanings: { en: [rope], de: [Seil], it: [corda, fune], fr: [corde] }
     sentence: Va mai senza suga sur in glatscher!
     sentenceMeanings:
       en: Never cross a glacier without a rope!
@@ -135,7 +135,7 @@ words:
     gender: m
     plural: fests
     pronunciation: feʃt
-    meanings: { en: [ stick ], de: [ Stock, Stab ], it: [ bastone ], fr: [ bâton ] }
+    meanings: { en: [stick], de: [Stock, Stab], it: [bastone], fr: [bâton] }
     sentence: Per viandar pren il tat adina siu fest.
     sentenceMeanings:
       en: Grandad always takes his stick to go hiking.
@@ -150,7 +150,7 @@ words:
     gender: f
     plural: tendas
     pronunciation: ˈtɛndə
-    meanings: { en: [ tent ], de: [ Zelt ], it: [ tenda ], fr: [ tente ] }
+    meanings: { en: [tent], de: [Zelt], it: [tenda], fr: [tente] }
     sentence: Nus duvrein negin hotel, nus havein cumprau ina tenda!
     sentenceMeanings:
       en: We don't need a hotel, we've bought a tent!
@@ -163,7 +163,7 @@ words:
     gender: f
     plural: pausas
     pronunciation: ˈpawzə
-    meanings: { en: [ break, pause ], de: [ Pause, Rast ], it: [ pausa, sosta ], fr: [ pause, halte ] }
+    meanings: { en: [break, pause], de: [Pause, Rast], it: [pausa, sosta], fr: [pause, halte] }
     sentence: Suenter duas uras havein nus fatg ina cuorta pausa.
     sentenceMeanings:
       en: After two hours we took a short break.
@@ -176,14 +176,14 @@ words:
     pronunciation: rwəˈsar
     auxiliary: haver
     forms:
-      present: [ ruaussel, ruaussas, ruaussa, ruassein, ruasseis, ruaussan ]
-      imperfect: [ ruassavel, ruassavas, ruassava, ruassavan, ruassavas, ruassavan ]
-      conditional: [ ruassass, ruassasses, ruassass, ruassassen, ruassasses, ruassassen ]
-      subjunctive: [ ruaussi, ruaussies, ruaussi, ruasseien, ruasseies, ruaussien ]
-      participle: [ ruassau, ruassaus, ruassada, ruassai, ruassadas ]
-      imperative: [ ruaussa, ruassei ]
+      present: [ruaussel, ruaussas, ruaussa, ruassein, ruasseis, ruaussan]
+      imperfect: [ruassavel, ruassavas, ruassava, ruassavan, ruassavas, ruassavan]
+      conditional: [ruassass, ruassasses, ruassass, ruassassen, ruassasses, ruassassen]
+      subjunctive: [ruaussi, ruaussies, ruaussi, ruasseien, ruasseies, ruaussien]
+      participle: [ruassau, ruassaus, ruassada, ruassai, ruassadas]
+      imperative: [ruaussa, ruassei]
       gerund: ruassond
-    meanings: { en: [ to rest ], de: [ ausruhen, ruhen ], it: [ riposare ], fr: [ se reposer ] }
+    meanings: { en: [to rest], de: [ausruhen, ruhen], it: [riposare], fr: [se reposer] }
     sentence: Eis ti staunchels? Lu ruaussa in mument sil baun.
     sentenceForm: ruaussa
     sentenceMeanings:
@@ -202,14 +202,14 @@ words:
     pronunciation: kɔnˈtɔnʒər
     auxiliary: haver
     forms:
-      present: [ contonschel, contonschas, contonscha, contonschin, contonschis, contonschan ]
-      imperfect: [ contonschevel, contonschevas, contonscheva, contonschevan, contonschevas, contonschevan ]
-      conditional: [ contonschess, contonschesses, contonschess, contonschessen, contonschesses, contonschessen ]
-      subjunctive: [ contonschi, contonschies, contonschi, contonschîen, contonschîes, contonschien ]
-      participle: [ contonschiu, contonschius, contonschida, contonschi, contonschidas ]
-      imperative: [ contonscha, contonschi ]
+      present: [contonschel, contonschas, contonscha, contonschin, contonschis, contonschan]
+      imperfect: [contonschevel, contonschevas, contonscheva, contonschevan, contonschevas, contonschevan]
+      conditional: [contonschess, contonschesses, contonschess, contonschessen, contonschesses, contonschessen]
+      subjunctive: [contonschi, contonschies, contonschi, contonschîen, contonschîes, contonschien]
+      participle: [contonschiu, contonschius, contonschida, contonschi, contonschidas]
+      imperative: [contonscha, contonschi]
       gerund: contonschend
-    meanings: { en: [ to reach, to achieve ], de: [ erreichen, erzielen ], it: [ raggiungere, conseguire ], fr: [ atteindre ] }
+    meanings: { en: [to reach, to achieve], de: [erreichen, erzielen], it: [raggiungere, conseguire], fr: [atteindre] }
     sentence: Nus havein contonschiu il péz avon miezdi.
     sentenceForm: contonschiu
     sentenceMeanings:
@@ -228,7 +228,7 @@ words:
     gender: m
     plural: meters
     pronunciation: ˈmetər
-    meanings: { en: [ metre ], de: [ Meter ], it: [ metro ], fr: [ mètre ] }
+    meanings: { en: [metre], de: [Meter], it: [metro], fr: [mètre] }
     sentence: Nossa suga ei tschunconta meters liunga.
     sentenceForm: meters
     sentenceMeanings:
@@ -242,7 +242,7 @@ words:
     gender: f
     plural: altezias
     pronunciation: əlˈtetsjə
-    meanings: { en: [ height, altitude ], de: [ Höhe ], it: [ altezza, altitudine ], fr: [ hauteur, altitude ] }
+    meanings: { en: [height, altitude], de: [Höhe], it: [altezza, altitudine], fr: [hauteur, altitude] }
     sentence: Il vitg sesanfla sin in'altezia da melli meters.
     sentenceMeanings:
       en: The village lies at an altitude of a thousand metres.
@@ -253,7 +253,7 @@ words:
     headword: ensi
     pos: adverb
     pronunciation: ənˈsi
-    meanings: { en: [ upwards, uphill ], de: [ aufwärts, bergauf ], it: [ in su, in salita ], fr: [ vers le haut, en montée ] }
+    meanings: { en: [upwards, uphill], de: [aufwärts, bergauf], it: [in su, in salita], fr: [vers le haut, en montée] }
     sentence: Tochen sil péz va la senda adina ensi.
     sentenceMeanings:
       en: The path goes uphill all the way to the peak.
@@ -277,7 +277,7 @@ words:
     headword: engiu
     pos: adverb
     pronunciation: ənˈdʑu
-    meanings: { en: [ downwards, downhill ], de: [ abwärts, bergab ], it: [ in giù, in discesa ], fr: [ vers le bas, en descente ] }
+    meanings: { en: [downwards, downhill], de: [abwärts, bergab], it: [in giù, in discesa], fr: [vers le bas, en descente] }
     sentence: Engiu va ei bia pli spert cul velo.
     sentenceMeanings:
       en: It's much faster downhill on a bike.
@@ -297,7 +297,7 @@ words:
     gender: f
     plural: finamiras
     pronunciation: finəˈmirə
-    meanings: { en: [ goal, aim ], de: [ Ziel ], it: [ obiettivo, meta ], fr: [ objectif, but ] }
+    meanings: { en: [goal, aim], de: [Ziel], it: [obiettivo, meta], fr: [objectif, but] }
     sentence: Mia finamira per uonn ei dad ir sil Badus.
     sentenceMeanings:
       en: My goal for this year is to go up the Badus.
@@ -310,14 +310,14 @@ words:
     pronunciation: pərnɔˈtar
     auxiliary: haver
     forms:
-      present: [ pernotteschel, pernotteschas, pernottescha, pernottein, pernotteis, pernotteschan ]
-      imperfect: [ pernottavel, pernottavas, pernottava, pernottavan, pernottavas, pernottavan ]
-      conditional: [ pernottass, pernottasses, pernottass, pernottassen, pernottasses, pernottassen ]
-      subjunctive: [ pernotteschi, pernotteschies, pernotteschi, pernotteien, pernotteies, pernotteschien ]
-      participle: [ pernottau, pernottaus, pernottada, pernottai, pernottadas ]
-      imperative: [ pernottescha, pernottei ]
+      present: [pernotteschel, pernotteschas, pernottescha, pernottein, pernotteis, pernotteschan]
+      imperfect: [pernottavel, pernottavas, pernottava, pernottavan, pernottavas, pernottavan]
+      conditional: [pernottass, pernottasses, pernottass, pernottassen, pernottasses, pernottassen]
+      subjunctive: [pernotteschi, pernotteschies, pernotteschi, pernotteien, pernotteies, pernotteschien]
+      participle: [pernottau, pernottaus, pernottada, pernottai, pernottadas]
+      imperative: [pernottescha, pernottei]
       gerund: pernottond
-    meanings: { en: [ to stay overnight ], de: [ übernachten ], it: [ pernottare ], fr: [ passer la nuit ] }
+    meanings: { en: [to stay overnight], de: [übernachten], it: [pernottare], fr: [passer la nuit] }
     sentence: Haveis vus pernottau ella camona ni ella tenda?
     sentenceForm: pernottau
     sentenceMeanings:
@@ -348,9 +348,9 @@ note:
         it: Passato prossimo
         fr: Passé composé
     rows:
-      - [ purtar, jeu hai purtau ]
-      - [ vender, ti has vendiu ]
-      - [ durmir, nus havein durmiu ]
+      - [purtar, jeu hai purtau]
+      - [vender, ti has vendiu]
+      - [durmir, nus havein durmiu]
   examples:
     - rm: Has ti durmiu bein?
       meanings:

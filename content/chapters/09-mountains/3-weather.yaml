@@ -11,7 +11,7 @@ words:
     gender: f
     plural: auras
     pronunciation: ˈawrə
-    meanings: { en: [ weather ], de: [ Wetter ], it: [ tempo, meteo ], fr: [ temps, météo ] }
+    meanings: { en: [weather], de: [Wetter], it: [tempo, meteo], fr: [temps, météo] }
     hint:
       en: rain or shine
       de: ob Regen oder Sonnenschein
@@ -36,7 +36,7 @@ words:
     gender: m
     plural: sulegls
     pronunciation: suˈleʎ
-    meanings: { en: [ sun ], de: [ Sonne ], it: [ sole ], fr: [ soleil ] }
+    meanings: { en: [sun], de: [Sonne], it: [sole], fr: [soleil] }
     sentence: La damaun leva il sulegl davos ils cuolms.
     sentenceMeanings:
       en: In the morning the sun rises behind the mountains.
@@ -56,7 +56,7 @@ words:
     gender: f
     plural: plievgias
     pronunciation: ˈpliəvdʑə
-    meanings: { en: [ rain ], de: [ Regen ], it: [ pioggia ], fr: [ pluie ] }
+    meanings: { en: [rain], de: [Regen], it: [pioggia], fr: [pluie] }
     sentence: Cun quella plievgia stun jeu pli bugen a casa.
     sentenceMeanings:
       en: In this rain I'd rather stay at home.
@@ -76,14 +76,14 @@ words:
     pronunciation: ˈplɔvər
     auxiliary: haver
     forms:
-      present: [ null, null, plova, null, null, null ]
-      imperfect: [ null, null, plueva, null, null, null ]
-      conditional: [ null, null, pluess, null, null, null ]
-      subjunctive: [ null, null, plovi, null, null, null ]
-      participle: [ pluiu, null, null, null, null ]
-      imperative: [ null, null ]
+      present: [null, null, plova, null, null, null]
+      imperfect: [null, null, plueva, null, null, null]
+      conditional: [null, null, pluess, null, null, null]
+      subjunctive: [null, null, plovi, null, null, null]
+      participle: [pluiu, null, null, null, null]
+      imperative: [null, null]
       gerund: pluend
-    meanings: { en: [ to rain ], de: [ regnen ], it: [ piovere ], fr: [ pleuvoir ] }
+    meanings: { en: [to rain], de: [regnen], it: [piovere], fr: [pleuvoir] }
     sentence: Siara la finiastra, ei plova puspei!
     sentenceForm: plova
     sentenceMeanings:
@@ -102,7 +102,7 @@ words:
     gender: f
     plural: neblas
     pronunciation: ˈneblə
-    meanings: { en: [ cloud ], de: [ Wolke ], it: [ nuvola ], fr: [ nuage ] }
+    meanings: { en: [cloud], de: [Wolke], it: [nuvola], fr: [nuage] }
     sentence: Quella nebla nera sur il pass porta plievgia.
     sentenceMeanings:
       en: That black cloud over the pass is bringing rain.
@@ -114,7 +114,7 @@ words:
     pos: noun
     gender: m
     pronunciation: tʃiəl
-    meanings: { en: [ sky, heaven ], de: [ Himmel ], it: [ cielo ], fr: [ ciel ] }
+    meanings: { en: [sky, heaven], de: [Himmel], it: [cielo], fr: [ciel] }
     sentence: Oz ei il tschiel blaus e senza neblas.
     sentenceMeanings:
       en: Today the sky is blue and cloudless.
@@ -127,7 +127,7 @@ words:
     gender: m
     plural: vents
     pronunciation: vɛnt
-    meanings: { en: [ wind ], de: [ Wind ], it: [ vento ], fr: [ vent ] }
+    meanings: { en: [wind], de: [Wind], it: [vento], fr: [vent] }
     sentence: Il vent ha purtau naven mia capiala.
     sentenceMeanings:
       en: The wind has carried off my hat.
@@ -140,7 +140,7 @@ words:
     gender: f
     plural: brentinas
     pronunciation: brənˈtinə
-    meanings: { en: [ fog, mist ], de: [ Nebel ], it: [ nebbia ], fr: [ brouillard, brume ] }
+    meanings: { en: [fog, mist], de: [Nebel], it: [nebbia], fr: [brouillard, brume] }
     sentence: En quella brentina vesel jeu buca la senda.
     sentenceMeanings:
       en: I can't see the path in this fog.
@@ -153,7 +153,7 @@ words:
     gender: m
     plural: urezis
     pronunciation: uˈretsi
-    meanings: { en: [ thunderstorm, storm ], de: [ Gewitter, Sturm ], it: [ temporale, tempesta ], fr: [ orage, tempête ] }
+    meanings: { en: [thunderstorm, storm], de: [Gewitter, Sturm], it: [temporale, tempesta], fr: [orage, tempête] }
     sentence: Igl ei fetg cauld, questa sera dat ei in urezi.
     sentenceMeanings:
       en: It's very hot; there will be a thunderstorm this evening.
@@ -166,7 +166,7 @@ words:
     gender: m
     plural: cametgs
     pronunciation: kəˈmetɕ
-    meanings: { en: [ lightning ], de: [ Blitz ], it: [ fulmine, lampo ], fr: [ éclair, foudre ] }
+    meanings: { en: [lightning], de: [Blitz], it: [fulmine, lampo], fr: [éclair, foudre] }
     sentence: In cametg ha tuccau la tuor dalla baselgia.
     sentenceMeanings:
       en: Lightning has struck the church tower.
@@ -179,7 +179,7 @@ words:
     gender: m
     plural: tuns
     pronunciation: tun
-    meanings: { en: [ thunder, sound, tone ], de: [ Donner, Klang, Ton ], it: [ tuono, suono, tono ], fr: [ tonnerre, son, ton ] }
+    meanings: { en: [thunder, sound, tone], de: [Donner, Klang, Ton], it: [tuono, suono, tono], fr: [tonnerre, son, ton] }
     sentence: Suenter il cametg havein nus udiu il tun.
     sentenceMeanings:
       en: After the lightning we heard the thunder.
@@ -192,7 +192,7 @@ words:
     gender: f
     plural: prognosas
     pronunciation: prɔˈɲɔzə
-    meanings: { en: [ forecast ], de: [ Prognose, Vorhersage ], it: [ previsione ], fr: [ prévision ] }
+    meanings: { en: [forecast], de: [Prognose, Vorhersage], it: [previsione], fr: [prévision] }
     sentence: "La prognosa per damaun ei buna: sulegl e pauc vent."
     sentenceMeanings:
       en: "The forecast for tomorrow is good: sun and little wind."
@@ -205,7 +205,7 @@ words:
     gender: f
     plural: temperaturas
     pronunciation: təmpərəˈturə
-    meanings: { en: [ temperature ], de: [ Temperatur ], it: [ temperatura ], fr: [ température ] }
+    meanings: { en: [temperature], de: [Temperatur], it: [temperatura], fr: [température] }
     sentence: La notg croda la temperatura sin dus grads.
     sentenceMeanings:
       en: At night the temperature drops to two degrees.
@@ -218,7 +218,7 @@ words:
     gender: m
     plural: grads
     pronunciation: ɡrat
-    meanings: { en: [ degree ], de: [ Grad ], it: [ grado ], fr: [ degré ] }
+    meanings: { en: [degree], de: [Grad], it: [grado], fr: [degré] }
     sentence: L'aua dil Rein ha mo diesch grads.
     sentenceForm: grads
     sentenceMeanings:
@@ -235,7 +235,7 @@ words:
       masculinePlural: bletschs
       femininePlural: bletschas
       predicative: bletschs
-    meanings: { en: [ wet ], de: [ nass ], it: [ bagnato ], fr: [ mouillé ] }
+    meanings: { en: [wet], de: [nass], it: [bagnato], fr: [mouillé] }
     sentence: Ei ha pluiu e mes calzers ein bletschs.
     sentenceForm: bletschs
     sentenceMeanings:
@@ -252,7 +252,7 @@ words:
       masculinePlural: schetgs
       femininePlural: schetgas
       predicative: schetgs
-    meanings: { en: [ dry ], de: [ trocken ], it: [ asciutto, secco ], fr: [ sec ] }
+    meanings: { en: [dry], de: [trocken], it: [asciutto, secco], fr: [sec] }
     sentence: Sper la pegna vegn tia giacca spert schetga.
     sentenceForm: schetga
     sentenceMeanings:
@@ -266,7 +266,7 @@ words:
     gender: m
     plural: parisols
     pronunciation: pəriˈsɔl
-    meanings: { en: [ umbrella, parasol ], de: [ Regenschirm, Sonnenschirm ], it: [ ombrello, ombrellone ], fr: [ parapluie, parasol ] }
+    meanings: { en: [umbrella, parasol], de: [Regenschirm, Sonnenschirm], it: [ombrello, ombrellone], fr: [parapluie, parasol] }
     sentence: Ei plova, mo sut miu parisol restas ti schetgs.
     sentenceMeanings:
       en: It's raining, but you'll stay dry under my umbrella.
@@ -279,14 +279,14 @@ words:
     pronunciation: tərliˈʒar
     auxiliary: haver
     forms:
-      present: [ tarlischel, tarlischas, tarlischa, tarlischein, tarlischeis, tarlischan ]
-      imperfect: [ tarlischavel, tarlischavas, tarlischava, tarlischavan, tarlischavas, tarlischavan ]
-      conditional: [ tarlischass, tarlischasses, tarlischass, tarlischassen, tarlischasses, tarlischassen ]
-      subjunctive: [ tarlischi, tarlischies, tarlischi, tarlischeien, tarlischeies, tarlischien ]
-      participle: [ tarlischau, tarlischaus, tarlischada, tarlischai, tarlischadas ]
-      imperative: [ tarlischa, tarlischei ]
+      present: [tarlischel, tarlischas, tarlischa, tarlischein, tarlischeis, tarlischan]
+      imperfect: [tarlischavel, tarlischavas, tarlischava, tarlischavan, tarlischavas, tarlischavan]
+      conditional: [tarlischass, tarlischasses, tarlischass, tarlischassen, tarlischasses, tarlischassen]
+      subjunctive: [tarlischi, tarlischies, tarlischi, tarlischeien, tarlischeies, tarlischien]
+      participle: [tarlischau, tarlischaus, tarlischada, tarlischai, tarlischadas]
+      imperative: [tarlischa, tarlischei]
       gerund: tarlischond
-    meanings: { en: [ to shine, to glisten ], de: [ glänzen, leuchten ], it: [ brillare, luccicare ], fr: [ briller, scintiller ] }
+    meanings: { en: [to shine, to glisten], de: [glänzen, leuchten], it: [brillare, luccicare], fr: [briller, scintiller] }
     sentence: Il lag tarlischa el sulegl sco in spieghel.
     sentenceForm: tarlischa
     sentenceMeanings:
@@ -317,9 +317,9 @@ note:
         it: Domanda
         fr: Question
     rows:
-      - [ Ei plova., Plova ei? ]
-      - [ Igl ei freid., Eis ei freid? ]
-      - [ Ei dat sulegl., Dat ei sulegl? ]
+      - [Ei plova., Plova ei?]
+      - [Igl ei freid., Eis ei freid?]
+      - [Ei dat sulegl., Dat ei sulegl?]
   examples:
     - rm: Oz eis ei cauld.
       meanings:

@@ -11,7 +11,7 @@ words:
     gender: f
     plural: primaveras
     pronunciation: priməˈverə
-    meanings: { en: [ spring ], de: [ Frühling ], it: [ primavera ], fr: [ printemps ] }
+    meanings: { en: [spring], de: [Frühling], it: [primavera], fr: [printemps] }
     sentence: La primavera vegnan ils dis puspei pli liungs.
     sentenceMeanings:
       en: In spring the days get longer again.
@@ -24,7 +24,7 @@ words:
     gender: f
     plural: stads
     pronunciation: ʃtat
-    meanings: { en: [ summer ], de: [ Sommer ], it: [ estate ], fr: [ été ] }
+    meanings: { en: [summer], de: [Sommer], it: [estate], fr: [été] }
     sentence: Questa stad havein nus passentau duas jamnas alla mar.
     sentenceMeanings:
       en: This summer we spent two weeks by the sea.
@@ -44,7 +44,7 @@ words:
     gender: m
     plural: atuns
     pronunciation: əˈtun
-    meanings: { en: [ autumn ], de: [ Herbst ], it: [ autunno ], fr: [ automne ] }
+    meanings: { en: [autumn], de: [Herbst], it: [autunno], fr: [automne] }
     sentence: Igl ei atun ed ils pérs ein madirs.
     sentenceMeanings:
       en: It's autumn and the pears are ripe.
@@ -59,7 +59,7 @@ words:
     gender: m
     plural: unviarns
     pronunciation: unˈviərn
-    meanings: { en: [ winter ], de: [ Winter ], it: [ inverno ], fr: [ hiver ] }
+    meanings: { en: [winter], de: [Winter], it: [inverno], fr: [hiver] }
     sentence: Igl unviern ei la via sur il pass serrada.
     sentenceMeanings:
       en: In winter the road over the pass is closed.
@@ -77,7 +77,7 @@ words:
     gender: f
     plural: stagiuns
     pronunciation: ʃtəˈdʑun
-    meanings: { en: [ season ], de: [ Jahreszeit, Saison ], it: [ stagione ], fr: [ saison ] }
+    meanings: { en: [season], de: [Jahreszeit, Saison], it: [stagione], fr: [saison] }
     sentence: Per mei ei igl atun la pli biala stagiun.
     sentenceMeanings:
       en: For me autumn is the most beautiful season.
@@ -89,7 +89,7 @@ words:
     pos: noun
     gender: f
     pronunciation: nɛjf
-    meanings: { en: [ snow ], de: [ Schnee ], it: [ neve ], fr: [ neige ] }
+    meanings: { en: [snow], de: [Schnee], it: [neve], fr: [neige] }
     sentence: Quest unviern havein nus giu dus meters neiv.
     sentenceMeanings:
       en: This winter we have had two metres of snow.
@@ -109,14 +109,14 @@ words:
     pronunciation: ˈnɛjvər
     auxiliary: haver
     forms:
-      present: [ null, null, neiva, null, null, null ]
-      imperfect: [ null, null, neveva, null, null, null ]
-      conditional: [ null, null, nevess, null, null, null ]
-      subjunctive: [ null, null, neivi, null, null, null ]
-      participle: [ neviu, null, null, null, null ]
-      imperative: [ null, null ]
+      present: [null, null, neiva, null, null, null]
+      imperfect: [null, null, neveva, null, null, null]
+      conditional: [null, null, nevess, null, null, null]
+      subjunctive: [null, null, neivi, null, null, null]
+      participle: [neviu, null, null, null, null]
+      imperative: [null, null]
       gerund: nevend
-    meanings: { en: [ to snow ], de: [ schneien ], it: [ nevicare ], fr: [ neiger ] }
+    meanings: { en: [to snow], de: [schneien], it: [nevicare], fr: [neiger] }
     sentence: Mira, tut ei alv! Questa notg ha ei neviu.
     sentenceForm: neviu
     sentenceMeanings:
@@ -135,7 +135,7 @@ words:
     gender: m
     plural: glatschs
     pronunciation: ɡlatʃ
-    meanings: { en: [ ice, ice cream ], de: [ Eis, Glace ], it: [ ghiaccio, gelato ], fr: [ glace ] }
+    meanings: { en: [ice, ice cream], de: [Eis, Glace], it: [ghiaccio, gelato], fr: [glace] }
     sentence: Va plaunsiu, ei ha glatsch silla via!
     sentenceMeanings:
       en: Go slowly, there's ice on the road!
@@ -155,14 +155,14 @@ words:
     pronunciation: ʒəˈlar
     auxiliary: haver
     forms:
-      present: [ schelel, schelas, schela, schelein, scheleis, schelan ]
-      imperfect: [ schelavel, schelavas, schelava, schelavan, schelavas, schelavan ]
-      conditional: [ schelass, schelasses, schelass, schelassen, schelasses, schelassen ]
-      subjunctive: [ scheli, schelies, scheli, scheleien, scheleies, schelien ]
-      participle: [ schelau, schelaus, schelada, schelai, scheladas ]
-      imperative: [ schela, schelei ]
+      present: [schelel, schelas, schela, schelein, scheleis, schelan]
+      imperfect: [schelavel, schelavas, schelava, schelavan, schelavas, schelavan]
+      conditional: [schelass, schelasses, schelass, schelassen, schelasses, schelassen]
+      subjunctive: [scheli, schelies, scheli, scheleien, scheleies, schelien]
+      participle: [schelau, schelaus, schelada, schelai, scheladas]
+      imperative: [schela, schelei]
       gerund: schelond
-    meanings: { en: [ to freeze, to feel cold ], de: [ frieren, gefrieren ], it: [ gelare, avere freddo ], fr: [ geler, avoir froid ] }
+    meanings: { en: [to freeze, to feel cold], de: [frieren, gefrieren], it: [gelare, avere freddo], fr: [geler, avoir froid] }
     sentence: Jeu hai emblidau la giacca ed ussa schelel jeu.
     sentenceForm: schelel
     sentenceMeanings:
@@ -176,14 +176,14 @@ words:
     pronunciation: luˈar
     auxiliary: esser
     forms:
-      present: [ liuel, liuas, liua, luein, lueis, liuan ]
-      imperfect: [ luavel, luavas, luava, luavan, luavas, luavan ]
-      conditional: [ luass, luasses, luass, luassen, luasses, luassen ]
-      subjunctive: [ liui, liuies, liui, lueien, lueies, liuien ]
-      participle: [ luau, luaus, luada, luai, luadas ]
-      imperative: [ liua, luei ]
+      present: [liuel, liuas, liua, luein, lueis, liuan]
+      imperfect: [luavel, luavas, luava, luavan, luavas, luavan]
+      conditional: [luass, luasses, luass, luassen, luasses, luassen]
+      subjunctive: [liui, liuies, liui, lueien, lueies, liuien]
+      participle: [luau, luaus, luada, luai, luadas]
+      imperative: [liua, luei]
       gerund: luond
-    meanings: { en: [ to melt ], de: [ schmelzen ], it: [ sciogliersi, fondere ], fr: [ fondre ] }
+    meanings: { en: [to melt], de: [schmelzen], it: [sciogliersi, fondere], fr: [fondre] }
     sentence: La primavera liua la neiv spert el sulegl.
     sentenceForm: liua
     sentenceMeanings:
@@ -204,7 +204,7 @@ words:
     gender: f
     plural: caliras
     pronunciation: kəˈlirə
-    meanings: { en: [ heat ], de: [ Hitze ], it: [ calura, gran caldo ], fr: [ chaleur ] }
+    meanings: { en: [heat], de: [Hitze], it: [calura, gran caldo], fr: [chaleur] }
     sentence: Trenta grads! Cun quella calira sai jeu buca durmir.
     sentenceMeanings:
       en: Thirty degrees! I can't sleep in this heat.
@@ -217,7 +217,7 @@ words:
     gender: f
     plural: ferdaglias
     pronunciation: fərˈdaʎə
-    meanings: { en: [ freezing cold ], de: [ Kälte ], it: [ gran freddo, gelo ], fr: [ grand froid, froid glacial ] }
+    meanings: { en: [freezing cold], de: [Kälte], it: [gran freddo, gelo], fr: [grand froid, froid glacial] }
     sentence: Tgei ferdaglia! Nua hai jeu mess mes vons?
     sentenceMeanings:
       en: It's freezing cold! Where did I put my gloves?
@@ -230,7 +230,7 @@ words:
     gender: f
     plural: arias
     pronunciation: ˈarjə
-    meanings: { en: [ air ], de: [ Luft ], it: [ aria ], fr: [ air ] }
+    meanings: { en: [air], de: [Luft], it: [aria], fr: [air] }
     sentence: Arva la finiastra, nus duvrein aria frestga!
     sentenceMeanings:
       en: Open the window, we need fresh air!
@@ -243,7 +243,7 @@ words:
     gender: f
     plural: umbrivas
     pronunciation: umˈbrivə
-    meanings: { en: [ shade, shadow ], de: [ Schatten ], it: [ ombra ], fr: [ ombre ] }
+    meanings: { en: [shade, shadow], de: [Schatten], it: [ombra], fr: [ombre] }
     sentence: El sulegl eis ei memia cauld, nus mein ell'umbriva.
     sentenceMeanings:
       en: It's too hot in the sun; we're going into the shade.
@@ -256,7 +256,7 @@ words:
     gender: f
     plural: glinas
     pronunciation: ˈʎinə
-    meanings: { en: [ moon ], de: [ Mond ], it: [ luna ], fr: [ lune ] }
+    meanings: { en: [moon], de: [Mond], it: [luna], fr: [lune] }
     sentence: Questa notg ei la glina gronda e rodunda.
     sentenceMeanings:
       en: Tonight the moon is big and round.
@@ -276,7 +276,7 @@ words:
     gender: f
     plural: steilas
     pronunciation: ˈʃtɛjlə
-    meanings: { en: [ star ], de: [ Stern ], it: [ stella ], fr: [ étoile ] }
+    meanings: { en: [star], de: [Stern], it: [stella], fr: [étoile] }
     sentence: Ier sera ha Nina dumbrau las steilas vid il tschiel.
     sentenceForm: steilas
     sentenceMeanings:
@@ -289,7 +289,7 @@ words:
     pos: noun
     gender: f
     pronunciation: bjəˈlawrə
-    meanings: { en: [ fine weather ], de: [ schönes Wetter ], it: [ bel tempo ], fr: [ beau temps ] }
+    meanings: { en: [fine weather], de: [schönes Wetter], it: [bel tempo], fr: [beau temps] }
     sentence: Damaun eis ei bialaura, lu mein nus sil péz.
     sentenceMeanings:
       en: Tomorrow the weather will be fine, so we'll go up to the peak.
@@ -303,7 +303,7 @@ words:
     headword: duront
     pos: preposition
     pronunciation: duˈrɔnt
-    meanings: { en: [ during ], de: [ während ], it: [ durante ], fr: [ pendant ] }
+    meanings: { en: [during], de: [während], it: [durante], fr: [pendant] }
     sentence: Duront las vacanzas ha ei pluiu mintga di.
     sentenceMeanings:
       en: It rained every day during the holidays.
@@ -340,12 +340,12 @@ note:
         it: Passato prossimo
         fr: Passé composé
     rows:
-      - [ haver, jeu hai giu ]
-      - [ far, jeu hai fatg ]
-      - [ dir, jeu hai detg ]
-      - [ veser, jeu hai viu ]
-      - [ prender, jeu hai priu ]
-      - [ metter, jeu hai mess ]
+      - [haver, jeu hai giu]
+      - [far, jeu hai fatg]
+      - [dir, jeu hai detg]
+      - [veser, jeu hai viu]
+      - [prender, jeu hai priu]
+      - [metter, jeu hai mess]
   examples:
     - rm: Ier havein nus fatg in um da neiv.
       meanings:

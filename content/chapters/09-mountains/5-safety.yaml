@@ -11,7 +11,7 @@ words:
     gender: m
     plural: prighels
     pronunciation: ˈpriɡəl
-    meanings: { en: [ danger ], de: [ Gefahr ], it: [ pericolo ], fr: [ danger ] }
+    meanings: { en: [danger], de: [Gefahr], it: [pericolo], fr: [danger] }
     sentence: Oz ei il prighel da lavinas fetg gronds.
     sentenceMeanings:
       en: The danger of avalanches is very high today.
@@ -36,7 +36,7 @@ words:
       masculinePlural: prigulus
       femininePlural: prigulusas
       predicative: prigulus
-    meanings: { en: [ dangerous ], de: [ gefährlich ], it: [ pericoloso ], fr: [ dangereux ] }
+    meanings: { en: [dangerous], de: [gefährlich], it: [pericoloso], fr: [dangereux] }
     sentence: Igl ei prigulus da reiver senza suga.
     sentenceMeanings:
       en: It is dangerous to climb without a rope.
@@ -49,7 +49,7 @@ words:
     gender: f
     plural: lavinas
     pronunciation: ləˈvinə
-    meanings: { en: [ avalanche ], de: [ Lawine ], it: [ valanga ], fr: [ avalanche ] }
+    meanings: { en: [avalanche], de: [Lawine], it: [valanga], fr: [avalanche] }
     sentence: Suenter tonta neiv dat ei savens lavinas.
     sentenceForm: lavinas
     sentenceMeanings:
@@ -63,7 +63,7 @@ words:
     gender: f
     plural: bovas
     pronunciation: ˈbɔvə
-    meanings: { en: [ landslide ], de: [ Erdrutsch, Rüfe ], it: [ frana ], fr: [ glissement de terrain ] }
+    meanings: { en: [landslide], de: [Erdrutsch, Rüfe], it: [frana], fr: [glissement de terrain] }
     sentence: Suenter igl urezi ha ina bova purtau naven la punt.
     sentenceMeanings:
       en: After the thunderstorm a landslide swept the bridge away.
@@ -76,7 +76,7 @@ words:
     gender: f
     plural: malauras
     pronunciation: məˈlawrə
-    meanings: { en: [ bad weather, storm ], de: [ Unwetter, schlechtes Wetter ], it: [ maltempo, bufera ], fr: [ mauvais temps, tempête ] }
+    meanings: { en: [bad weather, storm], de: [Unwetter, schlechtes Wetter], it: [maltempo, bufera], fr: [mauvais temps, tempête] }
     sentence: Duront la malaura havein nus spitgau ella camona.
     sentenceMeanings:
       en: During the storm we waited in the hut.
@@ -89,7 +89,7 @@ words:
     gender: m
     plural: agids
     pronunciation: əˈdʑit
-    meanings: { en: [ help ], de: [ Hilfe ], it: [ aiuto ], fr: [ aide, secours ] }
+    meanings: { en: [help], de: [Hilfe], it: [aiuto], fr: [aide, secours] }
     sentence: Vegni spert, nus duvrein agid!
     sentenceMeanings:
       en: Come quickly, we need help!
@@ -109,14 +109,14 @@ words:
     pronunciation: səlˈvar
     auxiliary: haver
     forms:
-      present: [ salvel, salvas, salva, salvein, salveis, salvan ]
-      imperfect: [ salvavel, salvavas, salvava, salvavan, salvavas, salvavan ]
-      conditional: [ salvass, salvasses, salvass, salvassen, salvasses, salvassen ]
-      subjunctive: [ salvi, salvies, salvi, salveien, salveies, salvien ]
-      participle: [ salvau, salvaus, salvada, salvai, salvadas ]
-      imperative: [ salva, salvei ]
+      present: [salvel, salvas, salva, salvein, salveis, salvan]
+      imperfect: [salvavel, salvavas, salvava, salvavan, salvavas, salvavan]
+      conditional: [salvass, salvasses, salvass, salvassen, salvasses, salvassen]
+      subjunctive: [salvi, salvies, salvi, salveien, salveies, salvien]
+      participle: [salvau, salvaus, salvada, salvai, salvadas]
+      imperative: [salva, salvei]
       gerund: salvond
-    meanings: { en: [ to rescue, to keep ], de: [ retten, behalten ], it: [ salvare, conservare ], fr: [ sauver, garder ] }
+    meanings: { en: [to rescue, to keep], de: [retten, behalten], it: [salvare, conservare], fr: [sauver, garder] }
     sentence: Il tgaun ha salvau in um ord la lavina.
     sentenceForm: salvau
     sentenceMeanings:
@@ -128,7 +128,7 @@ words:
     headword: adatg
     pos: interjection
     pronunciation: əˈdatɕ
-    meanings: { en: [ watch out ], de: [ Achtung, aufgepasst ], it: [ attenzione ], fr: [ attention ] }
+    meanings: { en: [watch out], de: [Achtung, aufgepasst], it: [attenzione], fr: [attention] }
     sentence: Adatg, cheu crodan savens craps!
     sentenceMeanings:
       en: Watch out, stones often fall here!
@@ -154,7 +154,7 @@ words:
       femininePlural: precautas
       predicative: precauts
       adverb: precautamein
-    meanings: { en: [ careful, cautious ], de: [ vorsichtig ], it: [ prudente, cauto ], fr: [ prudent ] }
+    meanings: { en: [careful, cautious], de: [vorsichtig], it: [prudente, cauto], fr: [prudent] }
     sentence: Sil glatscher stos ti esser fetg precauts, Gion.
     sentenceForm: precauts
     sentenceMeanings:
@@ -168,7 +168,7 @@ words:
     gender: f
     plural: segirtads
     pronunciation: sədʑirˈtat
-    meanings: { en: [ safety, security ], de: [ Sicherheit ], it: [ sicurezza ], fr: [ sécurité ] }
+    meanings: { en: [safety, security], de: [Sicherheit], it: [sicurezza], fr: [sécurité] }
     sentence: Duront in urezi essan nus en segirtad ella camona.
     sentenceMeanings:
       en: During a thunderstorm we are safe in the hut.
@@ -181,7 +181,7 @@ words:
     gender: f
     plural: pendicularas
     pronunciation: pəndikuˈlarə
-    meanings: { en: [ cable car ], de: [ Luftseilbahn, Seilbahn ], it: [ funivia ], fr: [ téléphérique ] }
+    meanings: { en: [cable car], de: [Luftseilbahn, Seilbahn], it: [funivia], fr: [téléphérique] }
     sentence: Culla pendiculara eis ti en otg minutas sil cuolm.
     sentenceMeanings:
       en: By cable car you're up the mountain in eight minutes.
@@ -194,7 +194,7 @@ words:
     gender: f
     plural: sutgeras
     pronunciation: suˈtɕerə
-    meanings: { en: [ chairlift ], de: [ Sesselbahn, Sessellift ], it: [ seggiovia ], fr: [ télésiège ] }
+    meanings: { en: [chairlift], de: [Sesselbahn, Sessellift], it: [seggiovia], fr: [télésiège] }
     sentence: A Laax hai jeu piars in von silla sutgera.
     sentenceMeanings:
       en: In Laax I lost a glove on the chairlift.
@@ -207,7 +207,7 @@ words:
     gender: m
     plural: fiugs
     pronunciation: fjuk
-    meanings: { en: [ fire ], de: [ Feuer ], it: [ fuoco ], fr: [ feu ] }
+    meanings: { en: [fire], de: [Feuer], it: [fuoco], fr: [feu] }
     sentence: Nus havein fatg fiug per barsar las ligiongias.
     sentenceMeanings:
       en: We made a fire to grill the sausages.
@@ -220,7 +220,7 @@ words:
     gender: m
     plural: fastitgs
     pronunciation: fəʃˈtitɕ
-    meanings: { en: [ track, trace ], de: [ Spur ], it: [ traccia, orma ], fr: [ trace ] }
+    meanings: { en: [track, trace], de: [Spur], it: [traccia, orma], fr: [trace] }
     sentence: Tgi ha schau quels fastitgs ella neiv?
     sentenceForm: fastitgs
     sentenceMeanings:
@@ -234,7 +234,7 @@ words:
     gender: m
     plural: segns
     pronunciation: seɲ
-    meanings: { en: [ sign, mark ], de: [ Zeichen ], it: [ segno ], fr: [ signe, marque ] }
+    meanings: { en: [sign, mark], de: [Zeichen], it: [segno], fr: [signe, marque] }
     sentence: Ils segns alvs e cotschens muossan la senda.
     sentenceForm: segns
     sentenceMeanings:
@@ -248,14 +248,14 @@ words:
     pronunciation: ʒvəˈnir
     auxiliary: esser
     forms:
-      present: [ svaneschel, svaneschas, svanescha, svanin, svanis, svaneschan ]
-      imperfect: [ svanevel, svanevas, svaneva, svanevan, svanevas, svanevan ]
-      conditional: [ svaness, svanesses, svaness, svanessen, svanesses, svanessen ]
-      subjunctive: [ svaneschi, svaneschies, svaneschi, svanîen, svanîes, svaneschien ]
-      participle: [ svaniu, svanius, svanida, svani, svanidas ]
-      imperative: [ svanescha, svani ]
+      present: [svaneschel, svaneschas, svanescha, svanin, svanis, svaneschan]
+      imperfect: [svanevel, svanevas, svaneva, svanevan, svanevas, svanevan]
+      conditional: [svaness, svanesses, svaness, svanessen, svanesses, svanessen]
+      subjunctive: [svaneschi, svaneschies, svaneschi, svanîen, svanîes, svaneschien]
+      participle: [svaniu, svanius, svanida, svani, svanidas]
+      imperative: [svanescha, svani]
       gerund: svanend
-    meanings: { en: [ to disappear ], de: [ verschwinden ], it: [ sparire, scomparire ], fr: [ disparaître ] }
+    meanings: { en: [to disappear], de: [verschwinden], it: [sparire, scomparire], fr: [disparaître] }
     sentence: Il péz svanescha plaunsiu ella brentina.
     sentenceForm: svanescha
     sentenceMeanings:
@@ -267,7 +267,7 @@ words:
     headword: tuttenina
     pos: adverb
     pronunciation: tutəˈninə
-    meanings: { en: [ suddenly ], de: [ plötzlich, auf einmal ], it: [ all'improvviso ], fr: [ soudain, tout à coup ] }
+    meanings: { en: [suddenly], de: [plötzlich, auf einmal], it: [all'improvviso], fr: [soudain, tout à coup] }
     sentence: Tuttenina ha ei entschiet a plover.
     sentenceMeanings:
       en: Suddenly it began to rain.
@@ -279,7 +279,7 @@ words:
     pos: noun
     gender: f
     pronunciation: kuˈraʒə
-    meanings: { en: [ courage ], de: [ Mut ], it: [ coraggio ], fr: [ courage ] }
+    meanings: { en: [courage], de: [Mut], it: [coraggio], fr: [courage] }
     sentence: Has ti la curascha da siglir el lag freid?
     sentenceMeanings:
       en: Do you have the courage to jump into the cold lake?

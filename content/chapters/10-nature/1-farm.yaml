@@ -14,7 +14,7 @@ words:
     forms:
       feminine: pura
       femininePlural: puras
-    meanings: { en: [ farmer ], de: [ Bauer, Landwirt ], it: [ contadino, agricoltore ], fr: [ paysan, agriculteur ] }
+    meanings: { en: [farmer], de: [Bauer, Landwirt], it: [contadino, agricoltore], fr: [paysan, agriculteur] }
     sentence: Il pur ei levaus allas tschun per mulscher.
     sentenceMeanings:
       en: The farmer got up at five to do the milking.
@@ -27,7 +27,7 @@ words:
     gender: f
     plural: vaccas
     pronunciation: ˈvakə
-    meanings: { en: [ cow ], de: [ Kuh ], it: [ mucca, vacca ], fr: [ vache ] }
+    meanings: { en: [cow], de: [Kuh], it: [mucca, vacca], fr: [vache] }
     sentence: Nossa vacca brina ha dau trenta liters latg oz.
     sentenceMeanings:
       en: Our brown cow gave thirty litres of milk today.
@@ -43,7 +43,7 @@ words:
     forms:
       feminine: vadiala
       femininePlural: vadialas
-    meanings: { en: [ calf ], de: [ Kalb ], it: [ vitello ], fr: [ veau ] }
+    meanings: { en: [calf], de: [Kalb], it: [vitello], fr: [veau] }
     sentence: Il vadi da quella vacca ei naschius questa notg.
     sentenceMeanings:
       en: That cow's calf was born last night.
@@ -61,7 +61,7 @@ words:
     gender: m
     plural: taurs
     pronunciation: tawr
-    meanings: { en: [ bull ], de: [ Stier ], it: [ toro ], fr: [ taureau ] }
+    meanings: { en: [bull], de: [Stier], it: [toro], fr: [taureau] }
     sentence: Adatg, quei ei buc ina vacca, quei ei in taur!
     sentenceMeanings:
       en: Watch out, that's not a cow, that's a bull!
@@ -74,7 +74,7 @@ words:
     gender: f
     plural: cauras
     pronunciation: ˈkawrə
-    meanings: { en: [ goat ], de: [ Ziege, Geiss ], it: [ capra ], fr: [ chèvre ] }
+    meanings: { en: [goat], de: [Ziege, Geiss], it: [capra], fr: [chèvre] }
     sentence: Las cauras ein revidas sil tetg dil nuegl.
     sentenceForm: cauras
     sentenceMeanings:
@@ -88,7 +88,7 @@ words:
     gender: f
     plural: nuorsas
     pronunciation: ˈnuərsə
-    meanings: { en: [ sheep, ewe ], de: [ Schaf ], it: [ pecora ], fr: [ mouton, brebis ] }
+    meanings: { en: [sheep, ewe], de: [Schaf], it: [pecora], fr: [mouton, brebis] }
     sentence: Nossas nuorsas dattan avunda launa per diesch pullovers.
     sentenceForm: nuorsas
     sentenceMeanings:
@@ -112,7 +112,7 @@ words:
     forms:
       feminine: tschutta
       femininePlural: tschuttas
-    meanings: { en: [ lamb ], de: [ Lamm ], it: [ agnello ], fr: [ agneau ] }
+    meanings: { en: [lamb], de: [Lamm], it: [agnello], fr: [agneau] }
     sentence: Quella nuorsa ha dus tschuts, in alv ed in ner.
     sentenceForm: tschuts
     sentenceMeanings:
@@ -126,7 +126,7 @@ words:
     gender: m
     plural: pors
     pronunciation: piərtɕ
-    meanings: { en: [ pig ], de: [ Schwein ], it: [ maiale ], fr: [ cochon, porc ] }
+    meanings: { en: [pig], de: [Schwein], it: [maiale], fr: [cochon, porc] }
     sentence: Il schambun e las ligiongias ein da nies piertg.
     sentenceMeanings:
       en: The ham and the sausages are from our pig.
@@ -151,7 +151,7 @@ words:
     gender: m
     plural: cavals
     pronunciation: kəˈvaʎ
-    meanings: { en: [ horse ], de: [ Pferd ], it: [ cavallo ], fr: [ cheval ] }
+    meanings: { en: [horse], de: [Pferd], it: [cavallo], fr: [cheval] }
     sentence: Selina ei curdada giu da siu cavagl.
     sentenceMeanings:
       en: Selina fell off her horse.
@@ -169,7 +169,7 @@ words:
     gender: m
     plural: asens
     pronunciation: ˈazən
-    meanings: { en: [ donkey ], de: [ Esel ], it: [ asino ], fr: [ âne ] }
+    meanings: { en: [donkey], de: [Esel], it: [asino], fr: [âne] }
     sentence: Igl asen ei sefermaus e vul buca purtar ils sacs.
     sentenceMeanings:
       en: The donkey has stopped and won't carry the sacks.
@@ -182,7 +182,7 @@ words:
     gender: f
     plural: gaglinas
     pronunciation: ɡəˈʎinə
-    meanings: { en: [ hen, chicken ], de: [ Huhn, Henne ], it: [ gallina ], fr: [ poule ] }
+    meanings: { en: [hen, chicken], de: [Huhn, Henne], it: [gallina], fr: [poule] }
     sentence: Quels ovs frestgs ein da nossas gaglinas.
     sentenceForm: gaglinas
     sentenceMeanings:
@@ -203,7 +203,7 @@ words:
     gender: m
     plural: cots
     pronunciation: tɕiət
-    meanings: { en: [ cockerel, rooster ], de: [ Hahn ], it: [ gallo ], fr: [ coq ] }
+    meanings: { en: [cockerel, rooster], de: [Hahn], it: [gallo], fr: [coq] }
     sentence: Il tgiet dil vischin conta gia allas quater.
     sentenceMeanings:
       en: The neighbour's cockerel crows as early as four.
@@ -221,7 +221,7 @@ words:
     gender: m
     plural: tgauns
     pronunciation: tɕawn
-    meanings: { en: [ dog ], de: [ Hund ], it: [ cane ], fr: [ chien ] }
+    meanings: { en: [dog], de: [Hund], it: [cane], fr: [chien] }
     sentence: Jeu fierel il fest ed il tgaun cuora suenter.
     sentenceMeanings:
       en: I throw the stick and the dog runs after it.
@@ -234,7 +234,7 @@ words:
     gender: m
     plural: gats
     pronunciation: ɡat
-    meanings: { en: [ cat ], de: [ Katze, Kater ], it: [ gatto ], fr: [ chat ] }
+    meanings: { en: [cat], de: [Katze, Kater], it: [gatto], fr: [chat] }
     sentence: Nies gat dorma bugen silla pegna caulda.
     sentenceMeanings:
       en: Our cat likes sleeping on the warm stove.
@@ -247,7 +247,7 @@ words:
     gender: m
     plural: nuegls
     pronunciation: nwɛʎ
-    meanings: { en: [ cowshed, stable ], de: [ Stall ], it: [ stalla ], fr: [ étable ] }
+    meanings: { en: [cowshed, stable], de: [Stall], it: [stalla], fr: [étable] }
     sentence: Igl unviern stattan las vaccas en nuegl.
     sentenceMeanings:
       en: In winter the cows stay in the cowshed.
@@ -259,7 +259,7 @@ words:
     pos: noun
     gender: f
     pronunciation: ˈbiəʃtɕə
-    meanings: { en: [ cattle, livestock ], de: [ Vieh ], it: [ bestiame ], fr: [ bétail ] }
+    meanings: { en: [cattle, livestock], de: [Vieh], it: [bestiame], fr: [bétail] }
     sentence: Miu aug ei ius a fiera per vender biestga.
     sentenceMeanings:
       en: My uncle has gone to market to sell cattle.
@@ -272,14 +272,14 @@ words:
     pronunciation: pərˈver
     auxiliary: haver
     forms:
-      present: [ pervesel, pervesas, pervesa, pervesein, perveseis, pervesan ]
-      imperfect: [ pervesevel, pervesevas, perveseva, pervesevan, pervesevas, pervesevan ]
-      conditional: [ pervesess, pervesesses, pervesess, pervesessen, pervesesses, pervesessen ]
-      subjunctive: [ pervesi, pervesies, pervesi, perveseien, perveseies, pervesien ]
-      participle: [ pervesiu, pervesius, pervesida, pervesi, pervesidas ]
-      imperative: [ pervesa, pervesei ]
+      present: [pervesel, pervesas, pervesa, pervesein, perveseis, pervesan]
+      imperfect: [pervesevel, pervesevas, perveseva, pervesevan, pervesevas, pervesevan]
+      conditional: [pervesess, pervesesses, pervesess, pervesessen, pervesesses, pervesessen]
+      subjunctive: [pervesi, pervesies, pervesi, perveseien, perveseies, pervesien]
+      participle: [pervesiu, pervesius, pervesida, pervesi, pervesidas]
+      imperative: [pervesa, pervesei]
       gerund: pervesend
-    meanings: { en: [ to feed ], de: [ füttern ], it: [ dare da mangiare, foraggiare ], fr: [ nourrir, affourager ] }
+    meanings: { en: [to feed], de: [füttern], it: [dare da mangiare, foraggiare], fr: [nourrir, affourager] }
     sentence: Has ti gia pervesiu ils vadials? Els han fom.
     sentenceForm: pervesiu
     sentenceMeanings:
@@ -300,14 +300,14 @@ words:
     pronunciation: ˈmulʒər
     auxiliary: haver
     forms:
-      present: [ mulschel, mulschas, mulscha, mulschein, mulscheis, mulschan ]
-      imperfect: [ mulschevel, mulschevas, mulscheva, mulschevan, mulschevas, mulschevan ]
-      conditional: [ mulschess, mulschesses, mulschess, mulschessen, mulschesses, mulschessen ]
-      subjunctive: [ mulschi, mulschies, mulschi, mulscheien, mulscheies, mulschien ]
-      participle: [ mulschiu, mulschius, mulschida, mulschi, mulschidas ]
-      imperative: [ mulscha, mulschei ]
+      present: [mulschel, mulschas, mulscha, mulschein, mulscheis, mulschan]
+      imperfect: [mulschevel, mulschevas, mulscheva, mulschevan, mulschevas, mulschevan]
+      conditional: [mulschess, mulschesses, mulschess, mulschessen, mulschesses, mulschessen]
+      subjunctive: [mulschi, mulschies, mulschi, mulscheien, mulscheies, mulschien]
+      participle: [mulschiu, mulschius, mulschida, mulschi, mulschidas]
+      imperative: [mulscha, mulschei]
       gerund: mulschend
-    meanings: { en: [ to milk ], de: [ melken ], it: [ mungere ], fr: [ traire ] }
+    meanings: { en: [to milk], de: [melken], it: [mungere], fr: [traire] }
     sentence: La pura mulscha las cauras la damaun e la sera.
     sentenceForm: mulscha
     sentenceMeanings:
@@ -328,12 +328,12 @@ note:
     it: "I verbi di movimento e di cambiamento, come *ir*, *vegnir*, *turnar* e *nescher*, formano il passato prossimo con *esser*, e così pure *star* e *restar*. Come in italiano, il participio concorda con il soggetto: un uomo dice *jeu sun ius*, una donna *jeu sun ida*. Attenzione al maschile: il singolare finisce in *-s*, il plurale in *-ai* o *-i*."
     fr: "Les verbes de mouvement et de changement, comme *ir*, *vegnir*, *turnar* et *nescher*, forment le passé composé avec *esser*, de même que *star* et *restar*. Comme en français, le participe s'accorde avec le sujet : un homme dit *jeu sun ius*, une femme *jeu sun ida*. Attention au masculin : le singulier finit en *-s*, le pluriel en *-ai* ou en *-i*."
   table:
-    header: [ "", turnar, vegnir ]
+    header: ["", turnar, vegnir]
     rows:
-      - [ el ei, turnaus, vegnius ]
-      - [ ella ei, turnada, vegnida ]
-      - [ els ein, turnai, vegni ]
-      - [ ellas ein, turnadas, vegnidas ]
+      - [el ei, turnaus, vegnius]
+      - [ella ei, turnada, vegnida]
+      - [els ein, turnai, vegni]
+      - [ellas ein, turnadas, vegnidas]
   examples:
     - rm: La pura ei ida en nuegl.
       meanings:

@@ -11,7 +11,7 @@ words:
     gender: f
     plural: alps
     pronunciation: alp
-    meanings: { en: [ alp, mountain pasture ], de: [ Alp ], it: [ alpe, alpeggio ], fr: [ alpage ] }
+    meanings: { en: [alp, mountain pasture], de: [Alp], it: [alpe, alpeggio], fr: [alpage] }
     sentence: Il zercladur ein las vaccas idas ad alp.
     sentenceMeanings:
       en: In June the cows went up to the alp.
@@ -37,7 +37,7 @@ words:
     gender: f
     plural: tegias
     pronunciation: ˈtedʑə
-    meanings: { en: [ alpine dairy hut ], de: [ Alphütte, Sennhütte ], it: [ baita, cascina ], fr: [ chalet d'alpage ] }
+    meanings: { en: [alpine dairy hut], de: [Alphütte, Sennhütte], it: [baita, cascina], fr: [chalet d'alpage] }
     hint:
       en: where herders live and make cheese
       de: wo das Alppersonal wohnt und käst
@@ -55,7 +55,7 @@ words:
     gender: f
     plural: aclas
     pronunciation: ˈaklə
-    meanings: { en: [ spring pasture ], de: [ Maiensäss ], it: [ maggengo ], fr: [ mayen, pâturage de printemps ] }
+    meanings: { en: [spring pasture], de: [Maiensäss], it: [maggengo], fr: [mayen, pâturage de printemps] }
     sentence: La primavera ei il tat staus ad acla culla biestga.
     sentenceMeanings:
       en: In spring Grandad stayed on the spring pasture with the cattle.
@@ -71,7 +71,7 @@ words:
     forms:
       feminine: pastura
       femininePlural: pasturas
-    meanings: { en: [ herdsman, shepherd ], de: [ Hirt ], it: [ pastore ], fr: [ berger ] }
+    meanings: { en: [herdsman, shepherd], de: [Hirt], it: [pastore], fr: [berger] }
     sentence: Il pastur e siu tgaun han anflau tut las nuorsas.
     sentenceMeanings:
       en: The shepherd and his dog have found all the sheep.
@@ -87,7 +87,7 @@ words:
     forms:
       feminine: signuna
       femininePlural: signunas
-    meanings: { en: [ alpine cheesemaker ], de: [ Senn ], it: [ casaro ], fr: [ fromager d'alpage ] }
+    meanings: { en: [alpine cheesemaker], de: [Senn], it: [casaro], fr: [fromager d'alpage] }
     sentence: Il signun fa mintga di caschiel e pischada.
     sentenceMeanings:
       en: The cheesemaker makes cheese and butter every day.
@@ -102,7 +102,7 @@ words:
     gender: f
     plural: pastiras
     pronunciation: pəʃˈtirə
-    meanings: { en: [ pasture ], de: [ Weide, Weideland ], it: [ pascolo ], fr: [ pâturage ] }
+    meanings: { en: [pasture], de: [Weide, Weideland], it: [pascolo], fr: [pâturage] }
     sentence: Las nuorsas ein restadas silla pastira tochen la sera.
     sentenceMeanings:
       en: The sheep stayed in the pasture until the evening.
@@ -115,7 +115,7 @@ words:
     gender: m
     plural: praus
     pronunciation: praw
-    meanings: { en: [ meadow ], de: [ Wiese ], it: [ prato ], fr: [ pré, prairie ] }
+    meanings: { en: [meadow], de: [Wiese], it: [prato], fr: [pré, prairie] }
     sentence: Suenter la plievgia ein ils praus puspei vegni verds.
     sentenceForm: praus
     sentenceMeanings:
@@ -128,7 +128,7 @@ words:
     pos: noun
     gender: m
     pronunciation: fɛjn
-    meanings: { en: [ hay ], de: [ Heu ], it: [ fieno ], fr: [ foin ] }
+    meanings: { en: [hay], de: [Heu], it: [fieno], fr: [foin] }
     sentence: Havein nus avunda fein per las vaccas quest unviern?
     sentenceMeanings:
       en: Do we have enough hay for the cows this winter?
@@ -148,7 +148,7 @@ words:
     gender: f
     plural: jarvas
     pronunciation: ˈjarvə
-    meanings: { en: [ grass, herb ], de: [ Gras, Kraut ], it: [ erba ], fr: [ herbe ] }
+    meanings: { en: [grass, herb], de: [Gras, Kraut], it: [erba], fr: [herbe] }
     sentence: Las cauras maglian bugen la jarva frestga dall'alp.
     sentenceMeanings:
       en: The goats like eating the fresh grass of the alp.
@@ -161,7 +161,7 @@ words:
     gender: m
     plural: clavaus
     pronunciation: kləˈvaw
-    meanings: { en: [ barn, hay barn ], de: [ Scheune, Heustall ], it: [ fienile ], fr: [ grange, fenil ] }
+    meanings: { en: [barn, hay barn], de: [Scheune, Heustall], it: [fienile], fr: [grange, fenil] }
     sentence: Nus havein menau il fein en clavau avon igl urezi.
     sentenceMeanings:
       en: We got the hay into the barn before the thunderstorm.
@@ -174,7 +174,7 @@ words:
     gender: f
     plural: seivs
     pronunciation: sɛjf
-    meanings: { en: [ fence ], de: [ Zaun ], it: [ recinto, steccato ], fr: [ clôture ] }
+    meanings: { en: [fence], de: [Zaun], it: [recinto, steccato], fr: [clôture] }
     sentence: Il pur ha fatg ina seiv entuorn la pastira.
     sentenceMeanings:
       en: The farmer has put up a fence around the pasture.
@@ -187,14 +187,14 @@ words:
     pronunciation: səˈɡar
     auxiliary: haver
     forms:
-      present: [ seghel, segas, sega, seghein, segheis, segan ]
-      imperfect: [ segavel, segavas, segava, segavan, segavas, segavan ]
-      conditional: [ segass, segasses, segass, segassen, segasses, segassen ]
-      subjunctive: [ seghi, seghies, seghi, segheien, segheies, seghien ]
-      participle: [ segau, segaus, segada, segai, segadas ]
-      imperative: [ sega, seghei ]
+      present: [seghel, segas, sega, seghein, segheis, segan]
+      imperfect: [segavel, segavas, segava, segavan, segavas, segavan]
+      conditional: [segass, segasses, segass, segassen, segasses, segassen]
+      subjunctive: [seghi, seghies, seghi, segheien, segheies, seghien]
+      participle: [segau, segaus, segada, segai, segadas]
+      imperative: [sega, seghei]
       gerund: segond
-    meanings: { en: [ to mow ], de: [ mähen ], it: [ falciare ], fr: [ faucher ] }
+    meanings: { en: [to mow], de: [mähen], it: [falciare], fr: [faucher] }
     sentence: Gieri ha segau il prau davos la baselgia.
     sentenceForm: segau
     sentenceMeanings:
@@ -208,14 +208,14 @@ words:
     pronunciation: pərtɕiˈrar
     auxiliary: haver
     forms:
-      present: [ pertgirel, pertgiras, pertgira, pertgirein, pertgireis, pertgiran ]
-      imperfect: [ pertgiravel, pertgiravas, pertgirava, pertgiravan, pertgiravas, pertgiravan ]
-      conditional: [ pertgirass, pertgirasses, pertgirass, pertgirassen, pertgirasses, pertgirassen ]
-      subjunctive: [ pertgiri, pertgiries, pertgiri, pertgireien, pertgireies, pertgirien ]
-      participle: [ pertgirau, pertgiraus, pertgirada, pertgirai, pertgiradas ]
-      imperative: [ pertgira, pertgirei ]
+      present: [pertgirel, pertgiras, pertgira, pertgirein, pertgireis, pertgiran]
+      imperfect: [pertgiravel, pertgiravas, pertgirava, pertgiravan, pertgiravas, pertgiravan]
+      conditional: [pertgirass, pertgirasses, pertgirass, pertgirassen, pertgirasses, pertgirassen]
+      subjunctive: [pertgiri, pertgiries, pertgiri, pertgireien, pertgireies, pertgirien]
+      participle: [pertgirau, pertgiraus, pertgirada, pertgirai, pertgiradas]
+      imperative: [pertgira, pertgirei]
       gerund: pertgirond
-    meanings: { en: [ to look after, to herd ], de: [ hüten, behüten ], it: [ custodire, sorvegliare ], fr: [ garder, surveiller ] }
+    meanings: { en: [to look after, to herd], de: [hüten, behüten], it: [custodire, sorvegliare], fr: [garder, surveiller] }
     sentence: Sco buob ha miu tat pertgirau las cauras dil vitg.
     sentenceForm: pertgirau
     sentenceMeanings:
@@ -229,14 +229,14 @@ words:
     pronunciation: kərˈɡar
     auxiliary: haver
     forms:
-      present: [ carghel, cargas, carga, carghein, cargheis, cargan ]
-      imperfect: [ cargavel, cargavas, cargava, cargavan, cargavas, cargavan ]
-      conditional: [ cargass, cargasses, cargass, cargassen, cargasses, cargassen ]
-      subjunctive: [ carghi, carghies, carghi, cargheien, cargheies, carghien ]
-      participle: [ cargau, cargaus, cargada, cargai, cargadas ]
-      imperative: [ carga, carghei ]
+      present: [carghel, cargas, carga, carghein, cargheis, cargan]
+      imperfect: [cargavel, cargavas, cargava, cargavan, cargavas, cargavan]
+      conditional: [cargass, cargasses, cargass, cargassen, cargasses, cargassen]
+      subjunctive: [carghi, carghies, carghi, cargheien, cargheies, carghien]
+      participle: [cargau, cargaus, cargada, cargai, cargadas]
+      imperative: [carga, carghei]
       gerund: cargond
-    meanings: { en: [ to load ], de: [ laden, beladen ], it: [ caricare ], fr: [ charger ] }
+    meanings: { en: [to load], de: [laden, beladen], it: [caricare], fr: [charger] }
     sentence: Nus havein cargau il caschiel sigl asen.
     sentenceForm: cargau
     sentenceMeanings:
@@ -249,7 +249,7 @@ words:
     pos: noun
     gender: f
     pronunciation: əɡrikulˈturə
-    meanings: { en: [ farming, agriculture ], de: [ Landwirtschaft ], it: [ agricoltura ], fr: [ agriculture ] }
+    meanings: { en: [farming, agriculture], de: [Landwirtschaft], it: [agricoltura], fr: [agriculture] }
     sentence: En nies vitg vivan aunc tschun famiglias dall'agricultura.
     sentenceMeanings:
       en: In our village five families still live from farming.
@@ -262,7 +262,7 @@ words:
     gender: m
     plural: funs
     pronunciation: funs
-    meanings: { en: [ field, farmland, bottom ], de: [ Feld, Grund ], it: [ campo, fondo ], fr: [ champ, terrain, fond ] }
+    meanings: { en: [field, farmland, bottom], de: [Feld, Grund], it: [campo, fondo], fr: [champ, terrain, fond] }
     sentence: Ils purs han luvrau sil funs tochen tard la sera.
     sentenceMeanings:
       en: The farmers worked in the fields until late in the evening.
@@ -275,7 +275,7 @@ words:
     gender: f
     plural: bransinas
     pronunciation: brənˈsinə
-    meanings: { en: [ cowbell ], de: [ Kuhglocke ], it: [ campanaccio ], fr: [ cloche de vache, sonnaille ] }
+    meanings: { en: [cowbell], de: [Kuhglocke], it: [campanaccio], fr: [cloche de vache, sonnaille] }
     sentence: Ins auda las bransinas dallas vaccas gia da lunsch.
     sentenceForm: bransinas
     sentenceMeanings:
@@ -289,7 +289,7 @@ words:
     headword: marvegl
     pos: adverb
     pronunciation: mərˈveʎ
-    meanings: { en: [ early in the morning ], de: [ frühmorgens ], it: [ di buon mattino ], fr: [ de bon matin ] }
+    meanings: { en: [early in the morning], de: [frühmorgens], it: [di buon mattino], fr: [de bon matin] }
     sentence: Nus essan parti da marvegl, gia allas quater.
     sentenceMeanings:
       en: We left early in the morning, at four o'clock.

@@ -11,7 +11,7 @@ words:
     gender: m
     plural: uauls
     pronunciation: wawl
-    meanings: { en: [ forest, woods ], de: [ Wald ], it: [ bosco, foresta ], fr: [ forêt ] }
+    meanings: { en: [forest, woods], de: [Wald], it: [bosco, foresta], fr: [forêt] }
     sentence: Egl uaul sur il vitg creschan pégns e larischs.
     sentenceMeanings:
       en: Spruces and larches grow in the forest above the village.
@@ -24,7 +24,7 @@ words:
     gender: f
     plural: plontas
     pronunciation: ˈplɔntə
-    meanings: { en: [ tree, plant ], de: [ Baum, Pflanze ], it: [ albero, pianta ], fr: [ arbre, plante ] }
+    meanings: { en: [tree, plant], de: [Baum, Pflanze], it: [albero, pianta], fr: [arbre, plante] }
     sentence: Il gat ei revius silla pli aulta plonta digl iert.
     sentenceMeanings:
       en: The cat has climbed the tallest tree in the garden.
@@ -37,7 +37,7 @@ words:
     gender: m
     plural: pégns
     pronunciation: peɲ
-    meanings: { en: [ spruce, fir ], de: [ Fichte, Tanne ], it: [ abete, abete rosso ], fr: [ épicéa, sapin ] }
+    meanings: { en: [spruce, fir], de: [Fichte, Tanne], it: [abete, abete rosso], fr: [épicéa, sapin] }
     sentence: Il pégn resta verds era duront igl unviern.
     sentenceMeanings:
       en: The spruce stays green even during the winter.
@@ -50,7 +50,7 @@ words:
     gender: m
     plural: larischs
     pronunciation: ˈlariʃ
-    meanings: { en: [ larch ], de: [ Lärche ], it: [ larice ], fr: [ mélèze ] }
+    meanings: { en: [larch], de: [Lärche], it: [larice], fr: [mélèze] }
     sentence: Igl atun tarlischan ils larischs sco aur.
     sentenceForm: larischs
     sentenceMeanings:
@@ -66,7 +66,7 @@ words:
     pronunciation: lɛn
     forms:
       collective: lenna
-    meanings: { en: [ wood, timber ], de: [ Holz ], it: [ legno ], fr: [ bois ] }
+    meanings: { en: [wood, timber], de: [Holz], it: [legno], fr: [bois] }
     sentence: Las casas veglias da Vrin ein da lenn.
     sentenceMeanings:
       en: The old houses of Vrin are made of wood.
@@ -86,7 +86,7 @@ words:
     gender: f
     plural: ragischs
     pronunciation: rəˈdʑiʃ
-    meanings: { en: [ root ], de: [ Wurzel ], it: [ radice ], fr: [ racine ] }
+    meanings: { en: [root], de: [Wurzel], it: [radice], fr: [racine] }
     sentence: Quella plonta veglia ha ragischs fermas e profundas.
     sentenceForm: ragischs
     sentenceMeanings:
@@ -100,7 +100,7 @@ words:
     gender: f
     plural: flurs
     pronunciation: flur
-    meanings: { en: [ flower ], de: [ Blume ], it: [ fiore ], fr: [ fleur ] }
+    meanings: { en: [flower], de: [Blume], it: [fiore], fr: [fleur] }
     sentence: Jeu hai purtau flurs alla tatta per siu natalezi.
     sentenceForm: flurs
     sentenceMeanings:
@@ -114,7 +114,7 @@ words:
     gender: f
     plural: caglias
     pronunciation: ˈkaʎə
-    meanings: { en: [ bush, shrub ], de: [ Strauch, Busch ], it: [ cespuglio, arbusto ], fr: [ buisson, arbuste ] }
+    meanings: { en: [bush, shrub], de: [Strauch, Busch], it: [cespuglio, arbusto], fr: [buisson, arbuste] }
     sentence: Nus stuein tagliar las caglias sper la seiv.
     sentenceForm: caglias
     sentenceMeanings:
@@ -128,7 +128,7 @@ words:
     gender: m
     plural: sems
     pronunciation: sem
-    meanings: { en: [ seed ], de: [ Samen ], it: [ seme ], fr: [ graine ] }
+    meanings: { en: [seed], de: [Samen], it: [seme], fr: [graine] }
     sentence: Ord in pign sem ei carschida ina gronda plonta.
     sentenceMeanings:
       en: A big tree has grown from a little seed.
@@ -140,7 +140,7 @@ words:
     pos: noun
     gender: f
     pronunciation: nəˈtirə
-    meanings: { en: [ nature ], de: [ Natur ], it: [ natura ], fr: [ nature ] }
+    meanings: { en: [nature], de: [Natur], it: [natura], fr: [nature] }
     sentence: Suenter la lavur sun jeu bugen ora ella natira.
     sentenceMeanings:
       en: After work I like being out in nature.
@@ -164,7 +164,7 @@ words:
       femininePlural: naturalas
       predicative: naturals
       adverb: naturalmein
-    meanings: { en: [ natural ], de: [ natürlich ], it: [ naturale ], fr: [ naturel ] }
+    meanings: { en: [natural], de: [natürlich], it: [naturale], fr: [naturel] }
     sentence: La launa da nossas nuorsas ei in product natural.
     sentenceMeanings:
       en: The wool from our sheep is a natural product.
@@ -177,7 +177,7 @@ words:
     gender: m
     plural: ambients
     pronunciation: əmˈbjɛnt
-    meanings: { en: [ environment ], de: [ Umwelt ], it: [ ambiente ], fr: [ environnement ] }
+    meanings: { en: [environment], de: [Umwelt], it: [ambiente], fr: [environnement] }
     sentence: Jeu prendel il tren, quei ei meglier pigl ambient.
     sentenceMeanings:
       en: I take the train; that's better for the environment.
@@ -190,14 +190,14 @@ words:
     pronunciation: plənˈtar
     auxiliary: haver
     forms:
-      present: [ plontel, plontas, plonta, plantein, planteis, plontan ]
-      imperfect: [ plantavel, plantavas, plantava, plantavan, plantavas, plantavan ]
-      conditional: [ plantass, plantasses, plantass, plantassen, plantasses, plantassen ]
-      subjunctive: [ plonti, plonties, plonti, planteien, planteies, plontien ]
-      participle: [ plantau, plantaus, plantada, plantai, plantadas ]
-      imperative: [ plonta, plantei ]
+      present: [plontel, plontas, plonta, plantein, planteis, plontan]
+      imperfect: [plantavel, plantavas, plantava, plantavan, plantavas, plantavan]
+      conditional: [plantass, plantasses, plantass, plantassen, plantasses, plantassen]
+      subjunctive: [plonti, plonties, plonti, planteien, planteies, plontien]
+      participle: [plantau, plantaus, plantada, plantai, plantadas]
+      imperative: [plonta, plantei]
       gerund: plantond
-    meanings: { en: [ to plant ], de: [ pflanzen ], it: [ piantare ], fr: [ planter ] }
+    meanings: { en: [to plant], de: [pflanzen], it: [piantare], fr: [planter] }
     sentence: Miu bab ha plantau in larisch avon casa.
     sentenceForm: plantau
     sentenceMeanings:
@@ -216,14 +216,14 @@ words:
     pronunciation: səmˈnar
     auxiliary: haver
     forms:
-      present: [ semnel, semnas, semna, semnein, semneis, semnan ]
-      imperfect: [ semnavel, semnavas, semnava, semnavan, semnavas, semnavan ]
-      conditional: [ semnass, semnasses, semnass, semnassen, semnasses, semnassen ]
-      subjunctive: [ semni, semnies, semni, semneien, semneies, semnien ]
-      participle: [ semnau, semnaus, semnada, semnai, semnadas ]
-      imperative: [ semna, semnei ]
+      present: [semnel, semnas, semna, semnein, semneis, semnan]
+      imperfect: [semnavel, semnavas, semnava, semnavan, semnavas, semnavan]
+      conditional: [semnass, semnasses, semnass, semnassen, semnasses, semnassen]
+      subjunctive: [semni, semnies, semni, semneien, semneies, semnien]
+      participle: [semnau, semnaus, semnada, semnai, semnadas]
+      imperative: [semna, semnei]
       gerund: semnond
-    meanings: { en: [ to sow ], de: [ säen ], it: [ seminare ], fr: [ semer ] }
+    meanings: { en: [to sow], de: [säen], it: [seminare], fr: [semer] }
     sentence: La primavera semnein nus salata egl iert.
     sentenceForm: semnein
     sentenceMeanings:
@@ -237,14 +237,14 @@ words:
     pronunciation: fluˈrir
     auxiliary: haver
     forms:
-      present: [ flureschel, flureschas, flurescha, flurin, fluris, flureschan ]
-      imperfect: [ flurevel, flurevas, flureva, flurevan, flurevas, flurevan ]
-      conditional: [ fluress, fluresses, fluress, fluressen, fluresses, fluressen ]
-      subjunctive: [ flureschi, flureschies, flureschi, flurîen, flurîes, flureschien ]
-      participle: [ fluriu, flurius, flurida, fluri, fluridas ]
-      imperative: [ flurescha, fluri ]
+      present: [flureschel, flureschas, flurescha, flurin, fluris, flureschan]
+      imperfect: [flurevel, flurevas, flureva, flurevan, flurevas, flurevan]
+      conditional: [fluress, fluresses, fluress, fluressen, fluresses, fluressen]
+      subjunctive: [flureschi, flureschies, flureschi, flurîen, flurîes, flureschien]
+      participle: [fluriu, flurius, flurida, fluri, fluridas]
+      imperative: [flurescha, fluri]
       gerund: flurend
-    meanings: { en: [ to blossom, to bloom ], de: [ blühen ], it: [ fiorire ], fr: [ fleurir ] }
+    meanings: { en: [to blossom, to bloom], de: [blühen], it: [fiorire], fr: [fleurir] }
     sentence: Il matg flureschan las plontas ed ils praus.
     sentenceForm: flureschan
     sentenceMeanings:
@@ -258,14 +258,14 @@ words:
     pronunciation: rəkɔlˈtar
     auxiliary: haver
     forms:
-      present: [ raccoltel, raccoltas, raccolta, raccoltein, raccolteis, raccoltan ]
-      imperfect: [ raccoltavel, raccoltavas, raccoltava, raccoltavan, raccoltavas, raccoltavan ]
-      conditional: [ raccoltass, raccoltasses, raccoltass, raccoltassen, raccoltasses, raccoltassen ]
-      subjunctive: [ raccolti, raccolties, raccolti, raccolteien, raccolteies, raccoltien ]
-      participle: [ raccoltau, raccoltaus, raccoltada, raccoltai, raccoltadas ]
-      imperative: [ raccolta, raccoltei ]
+      present: [raccoltel, raccoltas, raccolta, raccoltein, raccolteis, raccoltan]
+      imperfect: [raccoltavel, raccoltavas, raccoltava, raccoltavan, raccoltavas, raccoltavan]
+      conditional: [raccoltass, raccoltasses, raccoltass, raccoltassen, raccoltasses, raccoltassen]
+      subjunctive: [raccolti, raccolties, raccolti, raccolteien, raccolteies, raccoltien]
+      participle: [raccoltau, raccoltaus, raccoltada, raccoltai, raccoltadas]
+      imperative: [raccolta, raccoltei]
       gerund: raccoltond
-    meanings: { en: [ to harvest ], de: [ ernten ], it: [ raccogliere, fare il raccolto ], fr: [ récolter ] }
+    meanings: { en: [to harvest], de: [ernten], it: [raccogliere, fare il raccolto], fr: [récolter] }
     sentence: Igl october havein nus raccoltau la meila.
     sentenceForm: raccoltau
     sentenceMeanings:
@@ -279,14 +279,14 @@ words:
     pronunciation: kəˈvar
     auxiliary: haver
     forms:
-      present: [ cavel, cavas, cava, cavein, caveis, cavan ]
-      imperfect: [ cavavel, cavavas, cavava, cavavan, cavavas, cavavan ]
-      conditional: [ cavass, cavasses, cavass, cavassen, cavasses, cavassen ]
-      subjunctive: [ cavi, cavies, cavi, caveien, caveies, cavien ]
-      participle: [ cavau, cavaus, cavada, cavai, cavadas ]
-      imperative: [ cava, cavei ]
+      present: [cavel, cavas, cava, cavein, caveis, cavan]
+      imperfect: [cavavel, cavavas, cavava, cavavan, cavavas, cavavan]
+      conditional: [cavass, cavasses, cavass, cavassen, cavasses, cavassen]
+      subjunctive: [cavi, cavies, cavi, caveien, caveies, cavien]
+      participle: [cavau, cavaus, cavada, cavai, cavadas]
+      imperative: [cava, cavei]
       gerund: cavond
-    meanings: { en: [ to dig ], de: [ graben ], it: [ scavare ], fr: [ creuser ] }
+    meanings: { en: [to dig], de: [graben], it: [scavare], fr: [creuser] }
     sentence: Il tgaun ha cavau ina ruosna sut la seiv.
     sentenceForm: cavau
     sentenceMeanings:
@@ -307,15 +307,15 @@ words:
     pronunciation: əŋkuˈrir
     auxiliary: haver
     forms:
-      present: [ enquerel, enqueras, enquera, encurin, encuris, enqueran ]
-      imperfect: [ encurevel, encurevas, encureva, encurevan, encurevas, encurevan ]
-      conditional: [ encuress, encuresses, encuress, encuressen, encuresses, encuressen ]
-      subjunctive: [ enqueri, enqueries, enqueri, encurîen, encurîes, enquerien ]
-      participle: [ encuretg, encuretgs, encuretga, encuretgs, encuretgas ]
-      imperative: [ enquera, encuri ]
+      present: [enquerel, enqueras, enquera, encurin, encuris, enqueran]
+      imperfect: [encurevel, encurevas, encureva, encurevan, encurevas, encurevan]
+      conditional: [encuress, encuresses, encuress, encuressen, encuresses, encuressen]
+      subjunctive: [enqueri, enqueries, enqueri, encurîen, encurîes, enquerien]
+      participle: [encuretg, encuretgs, encuretga, encuretgs, encuretgas]
+      imperative: [enquera, encuri]
       gerund: encurend
-    meanings: { en: [ to look for, to search ], de: [ suchen ], it: [ cercare ], fr: [ chercher ] }
-    synonyms: [ tschercar ]
+    meanings: { en: [to look for, to search], de: [suchen], it: [cercare], fr: [chercher] }
+    synonyms: [tschercar]
     sentence: Nus havein encuretg lenna egl uaul per far fiug.
     sentenceForm: encuretg
     sentenceMeanings:
@@ -355,10 +355,10 @@ note:
         it: Collettivo
         fr: Collectif
     rows:
-      - [ il crap, ils craps, la crappa ]
-      - [ il grep, ils greps, la greppa ]
-      - [ il lenn, ils lenns, la lenna ]
-      - [ il meil, ils meils, la meila ]
+      - [il crap, ils craps, la crappa]
+      - [il grep, ils greps, la greppa]
+      - [il lenn, ils lenns, la lenna]
+      - [il meil, ils meils, la meila]
   examples:
     - rm: La meila ei madira.
       meanings:

@@ -11,7 +11,7 @@ words:
     gender: m
     plural: animals
     pronunciation: əniˈmal
-    meanings: { en: [ animal ], de: [ Tier ], it: [ animale ], fr: [ animal ] }
+    meanings: { en: [animal], de: [Tier], it: [animale], fr: [animal] }
     sentence: "Nus havein biars animals: vaccas, cauras ed in asen."
     sentenceForm: animals
     sentenceMeanings:
@@ -28,7 +28,7 @@ words:
       masculinePlural: selvadis
       femininePlural: selvadias
       predicative: selvadis
-    meanings: { en: [ wild ], de: [ wild ], it: [ selvatico, selvaggio ], fr: [ sauvage ] }
+    meanings: { en: [wild], de: [wild], it: [selvatico, selvaggio], fr: [sauvage] }
     sentence: Il luf ei in animal selvadi, buc in tgaun.
     sentenceMeanings:
       en: The wolf is a wild animal, not a dog.
@@ -44,7 +44,7 @@ words:
     forms:
       feminine: luffa
       femininePlural: luffas
-    meanings: { en: [ wolf ], de: [ Wolf ], it: [ lupo ], fr: [ loup ] }
+    meanings: { en: [wolf], de: [Wolf], it: [lupo], fr: [loup] }
     sentence: Questa notg ei in luf vegnius datier dallas nuorsas.
     sentenceMeanings:
       en: Last night a wolf came close to the sheep.
@@ -57,7 +57,7 @@ words:
     gender: m
     plural: uors
     pronunciation: uərs
-    meanings: { en: [ bear ], de: [ Bär ], it: [ orso ], fr: [ ours ] }
+    meanings: { en: [bear], de: [Bär], it: [orso], fr: [ours] }
     sentence: In uors ha magliau tut il mèl dil vischin.
     sentenceMeanings:
       en: A bear has eaten all the neighbour's honey.
@@ -70,7 +70,7 @@ words:
     gender: f
     plural: uolps
     pronunciation: uəlp
-    meanings: { en: [ fox ], de: [ Fuchs ], it: [ volpe ], fr: [ renard ] }
+    meanings: { en: [fox], de: [Fuchs], it: [volpe], fr: [renard] }
     sentence: L'uolp ei vegnida ed ha priu ina gaglina.
     sentenceMeanings:
       en: The fox came and took a hen.
@@ -83,7 +83,7 @@ words:
     gender: m
     plural: tscharvs
     pronunciation: tʃiərf
-    meanings: { en: [ red deer, stag ], de: [ Hirsch, Rothirsch ], it: [ cervo ], fr: [ cerf ] }
+    meanings: { en: [red deer, stag], de: [Hirsch, Rothirsch], it: [cervo], fr: [cerf] }
     sentence: In grond tschierv ha traversau la via avon nies auto.
     sentenceMeanings:
       en: A big stag crossed the road in front of our car.
@@ -101,7 +101,7 @@ words:
     gender: m
     plural: cavreuls
     pronunciation: kəˈvriəl
-    meanings: { en: [ roe deer ], de: [ Reh ], it: [ capriolo ], fr: [ chevreuil ] }
+    meanings: { en: [roe deer], de: [Reh], it: [capriolo], fr: [chevreuil] }
     sentence: Il cavriel ei bia pli pigns ch'il tschierv.
     sentenceMeanings:
       en: The roe deer is much smaller than the red deer.
@@ -119,7 +119,7 @@ words:
     gender: m
     plural: camutschs
     pronunciation: kəˈmutʃ
-    meanings: { en: [ chamois ], de: [ Gämse ], it: [ camoscio ], fr: [ chamois ] }
+    meanings: { en: [chamois], de: [Gämse], it: [camoscio], fr: [chamois] }
     sentence: Ils camutschs ein svani ella greppa sut il péz.
     sentenceForm: camutschs
     sentenceMeanings:
@@ -133,7 +133,7 @@ words:
     gender: m
     plural: capricorns
     pronunciation: kəpriˈkɔrn
-    meanings: { en: [ ibex ], de: [ Steinbock ], it: [ stambecco ], fr: [ bouquetin ] }
+    meanings: { en: [ibex], de: [Steinbock], it: [stambecco], fr: [bouquetin] }
     sentence: Silla Greina havein nus viu in capricorn cun gronda corna.
     sentenceMeanings:
       en: On the Greina we saw an ibex with big horns.
@@ -146,7 +146,7 @@ words:
     gender: f
     plural: muntanialas
     pronunciation: muntəˈnjalə
-    meanings: { en: [ marmot ], de: [ Murmeltier ], it: [ marmotta ], fr: [ marmotte ] }
+    meanings: { en: [marmot], de: [Murmeltier], it: [marmotta], fr: [marmotte] }
     sentence: La muntaniala dorma tut igl unviern sut tiara.
     sentenceMeanings:
       en: The marmot sleeps underground all winter.
@@ -159,7 +159,7 @@ words:
     gender: f
     plural: lieurs
     pronunciation: ljɛwr
-    meanings: { en: [ hare ], de: [ Hase ], it: [ lepre ], fr: [ lièvre ] }
+    meanings: { en: [hare], de: [Hase], it: [lepre], fr: [lièvre] }
     sentence: La lieur ha ureglias liungas e cuora fetg spert.
     sentenceMeanings:
       en: The hare has long ears and runs very fast.
@@ -181,7 +181,7 @@ words:
     pronunciation: tɕiərn
     forms:
       collective: corna
-    meanings: { en: [ horn ], de: [ Horn ], it: [ corno ], fr: [ corne ] }
+    meanings: { en: [horn], de: [Horn], it: [corno], fr: [corne] }
     sentence: Nossa caura veglia ha mo in tgiern.
     sentenceMeanings:
       en: Our old goat has only one horn.
@@ -202,7 +202,7 @@ words:
     gender: f
     plural: catschas
     pronunciation: ˈkatʃə
-    meanings: { en: [ hunt, hunting ], de: [ Jagd ], it: [ caccia ], fr: [ chasse ] }
+    meanings: { en: [hunt, hunting], de: [Jagd], it: [caccia], fr: [chasse] }
     sentence: Duront la catscha ha Gion viu mo ina lieur.
     sentenceMeanings:
       en: During the hunt Gion saw only one hare.
@@ -225,7 +225,7 @@ words:
     forms:
       feminine: catschadura
       femininePlural: catschaduras
-    meanings: { en: [ hunter ], de: [ Jäger ], it: [ cacciatore ], fr: [ chasseur ] }
+    meanings: { en: [hunter], de: [Jäger], it: [cacciatore], fr: [chasseur] }
     sentence: Il catschadur ei turnaus a casa senza camutsch.
     sentenceMeanings:
       en: The hunter came home without a chamois.
@@ -238,14 +238,14 @@ words:
     pronunciation: siˈtar
     auxiliary: haver
     forms:
-      present: [ settel, settas, setta, sittein, sitteis, settan ]
-      imperfect: [ sittavel, sittavas, sittava, sittavan, sittavas, sittavan ]
-      conditional: [ sittass, sittasses, sittass, sittassen, sittasses, sittassen ]
-      subjunctive: [ setti, setties, setti, sitteien, sitteies, settien ]
-      participle: [ sittau, sittaus, sittada, sittai, sittadas ]
-      imperative: [ setta, sittei ]
+      present: [settel, settas, setta, sittein, sitteis, settan]
+      imperfect: [sittavel, sittavas, sittava, sittavan, sittavas, sittavan]
+      conditional: [sittass, sittasses, sittass, sittassen, sittasses, sittassen]
+      subjunctive: [setti, setties, setti, sitteien, sitteies, settien]
+      participle: [sittau, sittaus, sittada, sittai, sittadas]
+      imperative: [setta, sittei]
       gerund: sittond
-    meanings: { en: [ to shoot ], de: [ schiessen ], it: [ sparare, abbattere ], fr: [ tirer, abattre ] }
+    meanings: { en: [to shoot], de: [schiessen], it: [sparare, abbattere], fr: [tirer, abattre] }
     hint:
       en: with a gun
       de: mit einer Waffe
@@ -271,14 +271,14 @@ words:
     pronunciation: fuˈdʑir
     auxiliary: esser
     forms:
-      present: [ fuiel, fuis, fui, fugin, fugis, fuin ]
-      imperfect: [ fugevel, fugevas, fugeva, fugevan, fugevas, fugevan ]
-      conditional: [ fugess, fugesses, fugess, fugessen, fugesses, fugessen ]
-      subjunctive: [ null, null, null, fugîen, fugîes, null ]
-      participle: [ fugiu, fugius, fugida, fugi, fugidas ]
-      imperative: [ fui, fugi ]
+      present: [fuiel, fuis, fui, fugin, fugis, fuin]
+      imperfect: [fugevel, fugevas, fugeva, fugevan, fugevas, fugevan]
+      conditional: [fugess, fugesses, fugess, fugessen, fugesses, fugessen]
+      subjunctive: [null, null, null, fugîen, fugîes, null]
+      participle: [fugiu, fugius, fugida, fugi, fugidas]
+      imperative: [fui, fugi]
       gerund: fugend
-    meanings: { en: [ to flee, to run away ], de: [ fliehen, flüchten ], it: [ fuggire, scappare ], fr: [ fuir, s'enfuir ] }
+    meanings: { en: [to flee, to run away], de: [fliehen, flüchten], it: [fuggire, scappare], fr: [fuir, s'enfuir] }
     sentence: Il gat ha viu il tgaun ed ei fugius.
     sentenceForm: fugius
     sentenceMeanings:
@@ -297,14 +297,14 @@ words:
     pronunciation: tsuˈpar
     auxiliary: haver
     forms:
-      present: [ zuppel, zuppas, zuppa, zuppein, zuppeis, zuppan ]
-      imperfect: [ zuppavel, zuppavas, zuppava, zuppavan, zuppavas, zuppavan ]
-      conditional: [ zuppass, zuppasses, zuppass, zuppassen, zuppasses, zuppassen ]
-      subjunctive: [ zuppi, zuppies, zuppi, zuppeien, zuppeies, zuppien ]
-      participle: [ zuppau, zuppaus, zuppada, zuppai, zuppadas ]
-      imperative: [ zuppa, zuppei ]
+      present: [zuppel, zuppas, zuppa, zuppein, zuppeis, zuppan]
+      imperfect: [zuppavel, zuppavas, zuppava, zuppavan, zuppavas, zuppavan]
+      conditional: [zuppass, zuppasses, zuppass, zuppassen, zuppasses, zuppassen]
+      subjunctive: [zuppi, zuppies, zuppi, zuppeien, zuppeies, zuppien]
+      participle: [zuppau, zuppaus, zuppada, zuppai, zuppadas]
+      imperative: [zuppa, zuppei]
       gerund: zuppond
-    meanings: { en: [ to hide ], de: [ verstecken ], it: [ nascondere ], fr: [ cacher ] }
+    meanings: { en: [to hide], de: [verstecken], it: [nascondere], fr: [cacher] }
     sentence: Nua ha la tatta zuppau la tschugalata? Jeu anflel nuot.
     sentenceForm: zuppau
     sentenceMeanings:
@@ -318,14 +318,14 @@ words:
     pronunciation: ɔbsərˈvar
     auxiliary: haver
     forms:
-      present: [ observel, observas, observa, observein, observeis, observan ]
-      imperfect: [ observavel, observavas, observava, observavan, observavas, observavan ]
-      conditional: [ observass, observasses, observass, observassen, observasses, observassen ]
-      subjunctive: [ observi, observies, observi, observeien, observeies, observien ]
-      participle: [ observau, observaus, observada, observai, observadas ]
-      imperative: [ observa, observei ]
+      present: [observel, observas, observa, observein, observeis, observan]
+      imperfect: [observavel, observavas, observava, observavan, observavas, observavan]
+      conditional: [observass, observasses, observass, observassen, observasses, observassen]
+      subjunctive: [observi, observies, observi, observeien, observeies, observien]
+      participle: [observau, observaus, observada, observai, observadas]
+      imperative: [observa, observei]
       gerund: observond
-    meanings: { en: [ to observe, to watch ], de: [ beobachten ], it: [ osservare ], fr: [ observer ] }
+    meanings: { en: [to observe, to watch], de: [beobachten], it: [osservare], fr: [observer] }
     sentence: Nus havein observau las muntanialas da lunsch.
     sentenceForm: observau
     sentenceMeanings:

@@ -11,7 +11,7 @@ words:
     gender: m
     plural: utschals
     pronunciation: uˈtʃi
-    meanings: { en: [ bird ], de: [ Vogel ], it: [ uccello ], fr: [ oiseau ] }
+    meanings: { en: [bird], de: [Vogel], it: [uccello], fr: [oiseau] }
     sentence: In pign utschi ei sgulaus ord siu igniv.
     sentenceMeanings:
       en: A little bird has flown out of its nest.
@@ -29,7 +29,7 @@ words:
     gender: f
     plural: evlas
     pronunciation: ˈevlə
-    meanings: { en: [ eagle ], de: [ Adler ], it: [ aquila ], fr: [ aigle ] }
+    meanings: { en: [eagle], de: [Adler], it: [aquila], fr: [aigle] }
     sentence: L'evla sgola sur la val ed enquera muntanialas.
     sentenceMeanings:
       en: The eagle flies over the valley, looking for marmots.
@@ -42,7 +42,7 @@ words:
     gender: m
     plural: aviuls
     pronunciation: əˈviwl
-    meanings: { en: [ bee ], de: [ Biene ], it: [ ape ], fr: [ abeille ] }
+    meanings: { en: [bee], de: [Biene], it: [ape], fr: [abeille] }
     sentence: Uonn han nos aviuls fatg bia mèl.
     sentenceForm: aviuls
     sentenceMeanings:
@@ -63,7 +63,7 @@ words:
     gender: f
     plural: mustgas
     pronunciation: ˈmuʃtɕə
-    meanings: { en: [ fly ], de: [ Fliege ], it: [ mosca ], fr: [ mouche ] }
+    meanings: { en: [fly], de: [Fliege], it: [mosca], fr: [mouche] }
     sentence: Camerier, ina mustga ei curdada en mia suppa!
     sentenceMeanings:
       en: Waiter, a fly has fallen into my soup!
@@ -76,7 +76,7 @@ words:
     gender: f
     plural: tschittas
     pronunciation: ˈtʃitə
-    meanings: { en: [ butterfly ], de: [ Schmetterling, Falter ], it: [ farfalla ], fr: [ papillon ] }
+    meanings: { en: [butterfly], de: [Schmetterling, Falter], it: [farfalla], fr: [papillon] }
     sentence: Ina tschitta blaua sgola da flur tier flur.
     sentenceMeanings:
       en: A blue butterfly flies from flower to flower.
@@ -91,7 +91,7 @@ words:
     gender: f
     plural: furmiclas
     pronunciation: furˈmiklə
-    meanings: { en: [ ant ], de: [ Ameise ], it: [ formica ], fr: [ fourmi ] }
+    meanings: { en: [ant], de: [Ameise], it: [formica], fr: [fourmi] }
     sentence: Las furmiclas han anflau il zucher en cuschina.
     sentenceForm: furmiclas
     sentenceMeanings:
@@ -105,7 +105,7 @@ words:
     gender: m
     plural: falians
     pronunciation: fəˈliən
-    meanings: { en: [ spider ], de: [ Spinne ], it: [ ragno ], fr: [ araignée ] }
+    meanings: { en: [spider], de: [Spinne], it: [ragno], fr: [araignée] }
     sentence: In falien ha otg combas, ina mustga mo sis.
     sentenceMeanings:
       en: A spider has eight legs, a fly only six.
@@ -123,7 +123,7 @@ words:
     gender: f
     plural: siarps
     pronunciation: sjarp
-    meanings: { en: [ snake ], de: [ Schlange ], it: [ serpente ], fr: [ serpent ] }
+    meanings: { en: [snake], de: [Schlange], it: [serpente], fr: [serpent] }
     sentence: Ina liunga siarp ei svanida denter la crappa.
     sentenceMeanings:
       en: A long snake disappeared among the stones.
@@ -138,7 +138,7 @@ words:
     gender: f
     plural: raunas
     pronunciation: ˈrawnə
-    meanings: { en: [ frog ], de: [ Frosch ], it: [ rana ], fr: [ grenouille ] }
+    meanings: { en: [frog], de: [Frosch], it: [rana], fr: [grenouille] }
     sentence: Ina rauna verda ei siglida ell'aua.
     sentenceMeanings:
       en: A green frog jumped into the water.
@@ -151,7 +151,7 @@ words:
     gender: f
     plural: miurs
     pronunciation: miwr
-    meanings: { en: [ mouse ], de: [ Maus ], it: [ topo ], fr: [ souris ] }
+    meanings: { en: [mouse], de: [Maus], it: [topo], fr: [souris] }
     sentence: Ina miur ha magliau nies caschiel en tschaler.
     sentenceMeanings:
       en: A mouse has eaten our cheese in the cellar.
@@ -164,7 +164,7 @@ words:
     gender: m
     plural: ignivs
     pronunciation: iˈɲif
-    meanings: { en: [ nest ], de: [ Nest ], it: [ nido ], fr: [ nid ] }
+    meanings: { en: [nest], de: [Nest], it: [nido], fr: [nid] }
     sentence: Ils utschals han fatg in igniv sut nies tetg.
     sentenceMeanings:
       en: The birds have built a nest under our roof.
@@ -177,7 +177,7 @@ words:
     gender: f
     plural: alas
     pronunciation: ˈalə
-    meanings: { en: [ wing ], de: [ Flügel ], it: [ ala ], fr: [ aile ] }
+    meanings: { en: [wing], de: [Flügel], it: [ala], fr: [aile] }
     sentence: L'evla arva sias alas e sgola naven.
     sentenceForm: alas
     sentenceMeanings:
@@ -191,7 +191,7 @@ words:
     gender: f
     plural: cuas
     pronunciation: ˈkuə
-    meanings: { en: [ tail ], de: [ Schwanz ], it: [ coda ], fr: [ queue ] }
+    meanings: { en: [tail], de: [Schwanz], it: [coda], fr: [queue] }
     sentence: Ins vesa mo la cua dil gat sut il letg.
     sentenceMeanings:
       en: You can only see the cat's tail under the bed.
@@ -211,7 +211,7 @@ words:
     gender: f
     plural: plemas
     pronunciation: ˈplemə
-    meanings: { en: [ feather, pen ], de: [ Feder ], it: [ piuma, penna ], fr: [ plume ] }
+    meanings: { en: [feather, pen], de: [Feder], it: [piuma, penna], fr: [plume] }
     sentence: Nies tgiet ha bialas plemas neras e cotschnas.
     sentenceForm: plemas
     sentenceMeanings:
@@ -232,7 +232,7 @@ words:
     gender: f
     plural: ruosnas
     pronunciation: ˈruəʒnə
-    meanings: { en: [ hole ], de: [ Loch ], it: [ buco ], fr: [ trou ] }
+    meanings: { en: [hole], de: [Loch], it: [buco], fr: [trou] }
     sentence: La miur ei fugida tras ina ruosna ella preit.
     sentenceMeanings:
       en: The mouse ran away through a hole in the wall.
@@ -245,14 +245,14 @@ words:
     pronunciation: ˈmɔrdər
     auxiliary: haver
     forms:
-      present: [ mordel, mordas, morda, murdein, murdeis, mordan ]
-      imperfect: [ murdevel, murdevas, murdeva, murdevan, murdevas, murdevan ]
-      conditional: [ murdess, murdesses, murdess, murdessen, murdesses, murdessen ]
-      subjunctive: [ mordi, mordies, mordi, murdeien, murdeies, mordien ]
-      participle: [ miers, miers, miersa, miers, miersas ]
-      imperative: [ morda, murdei ]
+      present: [mordel, mordas, morda, murdein, murdeis, mordan]
+      imperfect: [murdevel, murdevas, murdeva, murdevan, murdevas, murdevan]
+      conditional: [murdess, murdesses, murdess, murdessen, murdesses, murdessen]
+      subjunctive: [mordi, mordies, mordi, murdeien, murdeies, mordien]
+      participle: [miers, miers, miersa, miers, miersas]
+      imperative: [morda, murdei]
       gerund: murdend
-    meanings: { en: [ to bite, to itch ], de: [ beissen, jucken ], it: [ mordere, prudere ], fr: [ mordre, démanger ] }
+    meanings: { en: [to bite, to itch], de: [beissen, jucken], it: [mordere, prudere], fr: [mordre, démanger] }
     sentence: Vus saveis entrar, nies tgaun morda buc!
     sentenceForm: morda
     sentenceMeanings:
@@ -273,14 +273,14 @@ words:
     pronunciation: piˈʎar
     auxiliary: haver
     forms:
-      present: [ pegliel, peglias, peglia, pigliein, piglieis, peglian ]
-      imperfect: [ pigliavel, pigliavas, pigliava, pigliavan, pigliavas, pigliavan ]
-      conditional: [ pigliass, pigliasses, pigliass, pigliassen, pigliasses, pigliassen ]
-      subjunctive: [ pegli, peglies, pegli, piglieien, piglieies, peglien ]
-      participle: [ pigliau, pigliaus, pigliada, pigliai, pigliadas ]
-      imperative: [ peglia, pigliei ]
+      present: [pegliel, peglias, peglia, pigliein, piglieis, peglian]
+      imperfect: [pigliavel, pigliavas, pigliava, pigliavan, pigliavas, pigliavan]
+      conditional: [pigliass, pigliasses, pigliass, pigliassen, pigliasses, pigliassen]
+      subjunctive: [pegli, peglies, pegli, piglieien, piglieies, peglien]
+      participle: [pigliau, pigliaus, pigliada, pigliai, pigliadas]
+      imperative: [peglia, pigliei]
       gerund: pigliond
-    meanings: { en: [ to catch ], de: [ fangen ], it: [ acchiappare, catturare ], fr: [ attraper ] }
+    meanings: { en: [to catch], de: [fangen], it: [acchiappare, catturare], fr: [attraper] }
     sentence: Nies gat marsch ha aunc mai pigliau ina miur.
     sentenceForm: pigliau
     sentenceMeanings:
@@ -299,14 +299,14 @@ words:
     pronunciation: pəʃˈkar
     auxiliary: haver
     forms:
-      present: [ peschel, pescas, pesca, null, null, pescan ]
-      imperfect: [ pescavel, pescavas, pescava, pescavan, pescavas, pescavan ]
-      conditional: [ pescass, pescasses, pescass, pescassen, pescasses, pescassen ]
-      subjunctive: [ peschi, peschies, peschi, null, null, peschien ]
-      participle: [ pescau, pescaus, pescada, pescai, pescadas ]
-      imperative: [ pesca, null ]
+      present: [peschel, pescas, pesca, null, null, pescan]
+      imperfect: [pescavel, pescavas, pescava, pescavan, pescavas, pescavan]
+      conditional: [pescass, pescasses, pescass, pescassen, pescasses, pescassen]
+      subjunctive: [peschi, peschies, peschi, null, null, peschien]
+      participle: [pescau, pescaus, pescada, pescai, pescadas]
+      imperative: [pesca, null]
       gerund: pescond
-    meanings: { en: [ to fish ], de: [ fischen, angeln ], it: [ pescare ], fr: [ pêcher ] }
+    meanings: { en: [to fish], de: [fischen, angeln], it: [pescare], fr: [pêcher] }
     sentence: Sonda essan nus i a pescar sper il Rein.
     sentenceMeanings:
       en: On Saturday we went fishing by the Rhine.
