@@ -54,12 +54,12 @@ lines:
       it: E quanto costa l'appartamento?
       fr: Et combien coûte l'appartement ?
   - speaker: Barla
-    rm: Il tscheins ei melli francs per meins, cun tschaler.
+    rm: Il tscheins ei melli francs, cun tschaler ed iert.
     meanings:
-      en: The rent is a thousand francs a month, cellar included.
-      de: Die Miete beträgt tausend Franken pro Monat, mit Keller.
-      it: L'affitto è di mille franchi al mese, con la cantina.
-      fr: Le loyer est de mille francs par mois, avec la cave.
+      en: The rent is a thousand francs, cellar and garden included.
+      de: Die Miete beträgt tausend Franken, mit Keller und Garten.
+      it: L'affitto è di mille franchi, con cantina e giardino.
+      fr: Le loyer est de mille francs, avec cave et jardin.
   - speaker: Reto
     rm: Jeu lavurel savens a casa. Ein ils vischins ruasseivels?
     meanings:

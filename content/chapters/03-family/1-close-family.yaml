@@ -290,7 +290,7 @@ words:
     sentence: Mia tatta viva aunc, ella ha tschien onns.
     sentenceForm: viva
     sentenceMeanings:
-      en: My grandmother is still living; she is a hundred.
+      en: My grandmother is still alive; she is a hundred.
       de: Meine Grossmutter lebt noch, sie ist hundert Jahre alt.
       it: Mia nonna vive ancora, ha cent'anni.
       fr: Ma grand-mère vit encore, elle a cent ans.

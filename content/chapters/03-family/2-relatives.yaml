@@ -56,7 +56,7 @@ words:
     forms:
       feminine: biadia
       femininePlural: biadias
-    meanings: { en: [grandson, grandchild], de: [Enkel, Enkelkind], it: [nipote, nipotino], fr: [petit-fils] }
+    meanings: { en: [grandson, grandchild], de: [Enkel, Enkelkind], it: [nipote, nipotino], fr: [petit-fils, petit-enfant] }
     hint:
       en: the child of a son or daughter
       de: das Kind des Sohnes oder der Tochter
@@ -257,7 +257,7 @@ words:
     sentence: Cheu ei tiu bab, mo tgi ei quel leu?
     sentenceMeanings:
       en: Here is your father, but who is that one there?
-      de: Hier ist dein Vater, aber wer ist jener dort?
+      de: Hier ist dein Vater, aber wer ist der dort?
       it: Qui c'è tuo padre, ma chi è quello lì?
       fr: Voici ton père, mais qui est celui-là ?
   - id: leu

@@ -122,6 +122,11 @@ words:
       femininePlural: aultas
       predicative: aults
     meanings: { en: [high, tall], de: [hoch], it: [alto], fr: [haut] }
+    hint:
+      en: of mountains, buildings or prices
+      de: von Bergen, Gebäuden oder Preisen
+      it: di montagne, edifici o prezzi
+      fr: se dit d'une montagne, d'un bâtiment ou d'un prix
     sentence: A Turitg ein las casas fetg aultas.
     sentenceForm: aultas
     sentenceMeanings:
@@ -204,7 +209,7 @@ words:
       masculinePlural: gross
       femininePlural: grossas
       predicative: gross
-    meanings: { en: [fat, thick], de: [dick], it: [grosso, spesso], fr: [gros, épais] }
+    meanings: { en: [fat, thick], de: [dick], it: [grosso, grasso, spesso], fr: [gros, épais] }
     sentence: Nies gat gries beiba memia bia latg.
     sentenceMeanings:
       en: Our fat cat drinks too much milk.
@@ -231,7 +236,7 @@ words:
     sentenceMeanings:
       en: Uncle is fat, but his wife is thin.
       de: Der Onkel ist dick, aber seine Frau ist dünn.
-      it: Lo zio è grosso, ma sua moglie è magra.
+      it: Lo zio è grasso, ma sua moglie è magra.
       fr: L'oncle est gros, mais sa femme est maigre.
   - id: auter
     headword: auter
@@ -339,7 +344,7 @@ words:
     sentenceForm: semeglia
     sentenceMeanings:
       en: In this photo Luregn looks a lot like his grandfather.
-      de: Auf diesem Foto gleicht Luregn sehr seinem Grossvater.
+      de: Auf diesem Foto gleicht Luregn seinem Grossvater sehr.
       it: In questa foto Luregn assomiglia molto a suo nonno.
       fr: Sur cette photo, Luregn ressemble beaucoup à son grand-père.
     evidence:

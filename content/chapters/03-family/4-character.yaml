@@ -351,19 +351,19 @@ note:
     en: |-
       This is the hallmark of Sursilvan. After *esser* or *vegnir*, an adjective that describes a masculine singular subject takes *-s*: *in um ferm*, but *el ei ferms*. It applies to things as well as people. A few adjectives also change their stem, as the table shows.
 
-      After *quei* or impersonal *igl* there is no *-s*: *quei ei ver*.
+      When the subject is *quei* on its own or impersonal *igl*, there is no *-s*: *quei ei ver*.
     de: |-
       Das ist das Kennzeichen des Sursilvan. Nach *esser* oder *vegnir* erhält das Adjektiv ein *-s*, wenn das Subjekt männlich ist und in der Einzahl steht: *in um ferm*, aber *el ei ferms*. Das gilt für Personen und Dinge. Einige Adjektive ändern dabei auch den Stamm, wie die Tabelle zeigt.
 
-      Nach *quei* oder unpersönlichem *igl* steht kein *-s*: *quei ei ver*.
+      Ist das Subjekt ein blosses *quei* oder das unpersönliche *igl*, steht kein *-s*: *quei ei ver*.
     it: |-
       È il tratto distintivo del sursilvano. Dopo *esser* o *vegnir*, l'aggettivo riferito a un soggetto maschile singolare prende una *-s*: *in um ferm*, ma *el ei ferms*. Vale per le persone e per le cose. Alcuni aggettivi cambiano anche la radice, come mostra la tabella.
 
-      Dopo *quei* o l'impersonale *igl* la *-s* non c'è: *quei ei ver*.
+      Se il soggetto è *quei* da solo o l'impersonale *igl*, la *-s* non c'è: *quei ei ver*.
     fr: |-
       C'est la marque du sursilvan. Après *esser* ou *vegnir*, l'adjectif attribut d'un sujet masculin singulier prend un *-s* : *in um ferm*, mais *el ei ferms*. Cela vaut pour les personnes comme pour les choses. Quelques adjectifs changent aussi de radical, comme le montre le tableau.
 
-      Après *quei* ou l'impersonnel *igl*, pas de *-s* : *quei ei ver*.
+      Si le sujet est *quei* seul ou l'impersonnel *igl*, pas de *-s* : *quei ei ver*.
   table:
     header:
       - { en: with a noun, de: beim Nomen, it: con il nome, fr: avec le nom }

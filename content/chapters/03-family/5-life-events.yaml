@@ -359,7 +359,7 @@ words:
       en: Thanks for the visit! When are you coming again?
       de: Danke für den Besuch! Wann kommst du wieder?
       it: Grazie della visita! Quando vieni di nuovo?
-      fr: Merci de ta visite ! Quand viens-tu de nouveau ?
+      fr: Merci de ta visite ! Quand reviens-tu ?
     phrases:
       - rm: adina puspei
         meanings:
@@ -393,10 +393,10 @@ note:
     it: Padrino e madrina
     fr: Parrain et marraine
   body:
-    en: "In the largely Catholic Surselva, baptism traditionally gives a child two more grown-ups of its own: a *padrin* and a *madretscha*. Parents often choose a brother, a sister or a close friend, and it is an honour to be asked. Godparents bring presents for birthdays and at the end of the year, and are guests at the first communion. Many children simply call them *padrin* and *madretscha*."
-    de: "In der mehrheitlich katholischen Surselva bekommt ein Kind mit der Taufe traditionell zwei weitere Bezugspersonen: einen *padrin* und eine *madretscha*. Die Eltern wählen oft Geschwister oder enge Freunde, und gefragt zu werden ist eine Ehre. Götti und Gotte bringen zum Geburtstag und zum Jahresende Geschenke und sind bei der Erstkommunion dabei. Viele Kinder nennen sie einfach *padrin* und *madretscha*."
-    it: "Nella Surselva, in gran parte cattolica, con il battesimo un bambino riceve per tradizione altri due adulti di riferimento: un *padrin* e una *madretscha*. I genitori scelgono spesso fratelli, sorelle o amici stretti, ed essere scelti è un onore. Padrino e madrina portano regali per il compleanno e a fine anno e sono invitati alla prima comunione. Molti bambini li chiamano semplicemente *padrin* e *madretscha*."
-    fr: "Dans la Surselva, en majorité catholique, le baptême donne traditionnellement à l'enfant deux adultes de plus sur qui compter : un *padrin* et une *madretscha*. Les parents choisissent souvent un frère, une sœur ou un ami proche, et c'est un honneur. Parrain et marraine offrent des cadeaux aux anniversaires et en fin d'année, et assistent à la première communion. Beaucoup d'enfants les appellent simplement *padrin* et *madretscha*."
+    en: "In the largely Catholic Surselva, baptism traditionally gives a child two more grown-ups of its own: a *padrin* and a *madretscha*. Parents often choose a brother, a sister or a close friend, and it is an honour to be asked. Godparents usually give presents for birthdays and at Christmas or New Year, and are guests at the first communion. Many children simply call them *padrin* and *madretscha*."
+    de: "In der mehrheitlich katholischen Surselva bekommt ein Kind mit der Taufe traditionell zwei weitere Bezugspersonen: einen *padrin* und eine *madretscha*. Die Eltern wählen oft Geschwister oder enge Freunde, und gefragt zu werden ist eine Ehre. Götti und Gotte machen meist zum Geburtstag und zu Weihnachten oder Neujahr Geschenke und sind bei der Erstkommunion dabei. Viele Kinder nennen sie einfach *padrin* und *madretscha*."
+    it: "Nella Surselva, in gran parte cattolica, con il battesimo un bambino riceve per tradizione altri due adulti di riferimento: un *padrin* e una *madretscha*. I genitori scelgono spesso fratelli, sorelle o amici stretti, ed essere scelti è un onore. Di solito padrino e madrina fanno regali per il compleanno e a Natale o a Capodanno, e sono invitati alla prima comunione. Molti bambini li chiamano semplicemente *padrin* e *madretscha*."
+    fr: "Dans la Surselva, en majorité catholique, le baptême donne traditionnellement à l'enfant deux adultes de plus sur qui compter : un *padrin* et une *madretscha*. Les parents choisissent souvent un frère, une sœur ou un ami proche, et c'est un honneur. Parrain et marraine offrent en général un cadeau pour l'anniversaire et à Noël ou au Nouvel An, et assistent à la première communion. Beaucoup d'enfants les appellent simplement *padrin* et *madretscha*."
   examples:
     - rm: Engraziel per il bi regal, madretscha!
       meanings:

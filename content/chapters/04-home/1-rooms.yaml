@@ -10,7 +10,7 @@ words:
     pos: noun
     gender: f
     plural: habitaziuns
-    pronunciation: həbitəˈtsjun
+    pronunciation: əbitəˈtsjun
     meanings: { en: [flat, apartment], de: [Wohnung], it: [appartamento], fr: [appartement] }
     sentence: Nossa habitaziun ha treis combras ed ina gronda cuschina.
     sentenceMeanings:
@@ -21,7 +21,7 @@ words:
   - id: habitar
     headword: habitar
     pos: verb
-    pronunciation: həbiˈtar
+    pronunciation: əbiˈtar
     auxiliary: haver
     forms:
       present: [habiteschel, habiteschas, habitescha, habitein, habiteis, habiteschan]
@@ -33,10 +33,10 @@ words:
       gerund: habitond
     meanings: { en: [to live, to reside], de: [wohnen], it: [abitare], fr: [habiter] }
     hint:
-      en: only of where one's home is
-      de: nur vom Wohnort
-      it: solo per il luogo in cui si ha casa
-      fr: uniquement pour le lieu où l'on réside
+      en: the longer verb, only of where one's home is
+      de: das längere Verb, nur vom Wohnort
+      it: il verbo più lungo, solo per il luogo in cui si ha casa
+      fr: le verbe plus long, uniquement pour le lieu où l'on réside
     sentence: Nus habitein en ina casa veglia a Sumvitg.
     sentenceForm: habitein
     sentenceMeanings:
@@ -261,6 +261,7 @@ words:
       de: eine Ebene eines Gebäudes
       it: un livello di un edificio
       fr: un niveau d'un bâtiment
+    synonyms: [plaun]
     sentence: Mes geniturs habiteschan ella tiarza alzada.
     sentenceMeanings:
       en: My parents live on the third floor.
@@ -284,7 +285,7 @@ words:
       en: Come up, we're on the second floor!
       de: Komm herauf, wir sind im zweiten Stock!
       it: Vieni su, siamo al secondo piano!
-      fr: Viens en haut, nous sommes au deuxième étage !
+      fr: Monte, nous sommes au deuxième étage !
   - id: giu
     headword: giu
     pos: adverb
@@ -300,14 +301,14 @@ words:
       en: What are you doing on the roof? Come down!
       de: Was machst du auf dem Dach? Komm herunter!
       it: Che cosa fai sul tetto? Vieni giù!
-      fr: Que fais-tu sur le toit ? Viens en bas !
+      fr: Que fais-tu sur le toit ? Descends !
     phrases:
       - rm: si e giu
         meanings:
           en: up and down
           de: auf und ab
           it: su e giù
-          fr: de haut en bas
+          fr: vers le haut et vers le bas
   - id: ora
     headword: ora
     pos: adverb
@@ -328,16 +329,16 @@ note:
     fr: Le présent
   body:
     en: |-
-      Take *-ar*, *-er* or *-ir* off the infinitive and add the endings in the table. The *jeu* form ends in *-el*. Only with *nus* and *vus* is the ending stressed: *-ein* and *-eis* for most verbs, *-in* and *-is* for verbs in *-ir* and some in *-er*.
+      For a regular verb, take *-ar*, *-er* or *-ir* off the infinitive and add the endings in the table. The *jeu* form ends in *-el*. Only with *nus* and *vus* is the ending stressed: *-ein* and *-eis* for most verbs, *-in* and *-is* for verbs in *-ir* and some in *-er*.
 
       One tense covers both “I look” and “I am looking”.
-    de: "Streiche *-ar*, *-er* oder *-ir* vom Infinitiv und hänge die Endungen aus der Tabelle an. Die Form für *jeu* endet auf *-el*. Nur bei *nus* und *vus* ist die Endung betont: *-ein* und *-eis* bei den meisten Verben, *-in* und *-is* bei Verben auf *-ir* und einigen auf *-er*."
+    de: "Streiche bei regelmässigen Verben *-ar*, *-er* oder *-ir* vom Infinitiv und hänge die Endungen aus der Tabelle an. Die Form für *jeu* endet auf *-el*. Nur bei *nus* und *vus* ist die Endung betont: *-ein* und *-eis* bei den meisten Verben, *-in* und *-is* bei Verben auf *-ir* und einigen auf *-er*."
     it: |-
-      Togli *-ar*, *-er* o *-ir* dall'infinito e aggiungi le desinenze della tabella. La forma di *jeu* finisce in *-el*. Solo con *nus* e *vus* l'accento cade sulla desinenza: *-ein* ed *-eis* per la maggior parte dei verbi, *-in* e *-is* per quelli in *-ir* e alcuni in *-er*.
+      Con i verbi regolari, togli *-ar*, *-er* o *-ir* dall'infinito e aggiungi le desinenze della tabella. La forma di *jeu* finisce in *-el*. Solo con *nus* e *vus* l'accento cade sulla desinenza: *-ein* ed *-eis* per la maggior parte dei verbi, *-in* e *-is* per quelli in *-ir* e alcuni in *-er*.
 
       A differenza dell'italiano, il pronome soggetto di norma si esprime.
     fr: |-
-      Retirez *-ar*, *-er* ou *-ir* de l'infinitif et ajoutez les terminaisons du tableau. La forme de *jeu* finit par *-el*. L'accent ne tombe sur la terminaison qu'avec *nus* et *vus* : *-ein* et *-eis* pour la plupart des verbes, *-in* et *-is* pour ceux en *-ir* et certains en *-er*.
+      Pour un verbe régulier, retirez *-ar*, *-er* ou *-ir* de l'infinitif et ajoutez les terminaisons du tableau. La forme de *jeu* finit par *-el*. L'accent ne tombe sur la terminaison qu'avec *nus* et *vus* : *-ein* et *-eis* pour la plupart des verbes, *-in* et *-is* pour ceux en *-ir* et certains en *-er*.
 
       Contrairement au français, toutes les terminaisons se prononcent.
   table:

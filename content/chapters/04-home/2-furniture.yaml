@@ -70,7 +70,7 @@ words:
     gender: f
     plural: scaffas
     pronunciation: ˈʃkafə
-    meanings: { en: [cupboard], de: [Schrank], it: [armadio], fr: [armoire, placard] }
+    meanings: { en: [cupboard, wardrobe], de: [Schrank], it: [armadio], fr: [armoire, placard] }
     sentence: Il zucher ei en scaffa, davos il te.
     sentenceMeanings:
       en: The sugar is in the cupboard, behind the tea.
@@ -194,6 +194,8 @@ words:
     gender: m
     plural: canapés
     pronunciation: kənəˈpe
+    forms:
+      variant: [canapè]
     meanings: { en: [sofa], de: [Sofa], it: [divano], fr: [canapé] }
     sentence: Il bab dorma puspei sil canapé en stiva.
     sentenceMeanings:
@@ -201,6 +203,8 @@ words:
       de: Papa schläft wieder auf dem Sofa in der Stube.
       it: Il papà dorme di nuovo sul divano in soggiorno.
       fr: Papa dort de nouveau sur le canapé du salon.
+    evidence:
+      headword: Both canapé (news 14) and canapè (news 25) are dictionary headwords. The learner's dictionary has canapé.
   - id: metter
     headword: metter
     pos: verb
@@ -310,7 +314,7 @@ words:
     meanings: { en: [between, among], de: [zwischen, unter], it: [tra, fra], fr: [entre, parmi] }
     sentence: Il letg stat denter la scaffa e la finiastra.
     sentenceMeanings:
-      en: The bed is between the cupboard and the window.
+      en: The bed is between the wardrobe and the window.
       de: Das Bett steht zwischen dem Schrank und dem Fenster.
       it: Il letto sta tra l'armadio e la finestra.
       fr: Le lit est entre l'armoire et la fenêtre.

@@ -11,22 +11,28 @@ words:
     pronunciation: sədəʃtəˈdar
     auxiliary: esser
     forms:
-      present: [sedestadeschel, sedestadeschas, sedestadescha, sedestadein, sedestadeis, sedestadeschan]
+      present: [sededestel, sededestas, sededesta, sedestadein, sedestadeis, sededestan]
       imperfect: [sedestadavel, sedestadavas, sedestadava, sedestadavan, sedestadavas, sedestadavan]
       conditional: [sedestadass, sedestadasses, sedestadass, sedestadassen, sedestadasses, sedestadassen]
-      subjunctive: [sedestadeschi, sedestadeschies, sedestadeschi, sedestadeien, sedestadeies, sedestadeschien]
+      subjunctive: [sededesti, sededesties, sededesti, sedestadeien, sedestadeies, sededestien]
       participle: [sedestadau, sedestadaus, sedestadada, sedestadai, sedestadadas]
-      imperative: [sedestadescha, sedestadei]
+      imperative: [sededesta, sedestadei]
       gerund: sedestadond
     meanings: { en: [to wake up], de: [aufwachen, erwachen], it: [svegliarsi], fr: [se réveiller] }
-    sentence: Il pop dorma aunc e vul buca sedestadar.
+    sentence: Nies pop sededesta mintga notg allas treis.
+    sentenceForm: sededesta
     sentenceMeanings:
-      en: The baby is still asleep and doesn't want to wake up.
-      de: Das Baby schläft noch und will nicht aufwachen.
-      it: Il bebè dorme ancora e non vuole svegliarsi.
-      fr: Le bébé dort encore et ne veut pas se réveiller.
+      en: Our baby wakes up at three every night.
+      de: Unser Baby wacht jede Nacht um drei auf.
+      it: Il nostro bebè si sveglia ogni notte alle tre.
+      fr: Notre bébé se réveille chaque nuit à trois heures.
+    irregularNote:
+      en: "The stem changes when stressed: *jeu sededestel*, *el sededesta*, but *nus sedestadein*."
+      de: "Der Stamm ändert sich, wenn er betont ist: *jeu sededestel*, *el sededesta*, aber *nus sedestadein*."
+      it: "La radice cambia quando è accentata: *jeu sededestel*, *el sededesta*, ma *nus sedestadein*."
+      fr: "Le radical change sous l'accent : *jeu sededestel*, *el sededesta*, mais *nus sedestadein*."
     evidence:
-      forms: Hunspell has sedestadescha and no sedestada. The news list has neither, only sededesta (43).
+      forms: The learner's dictionary gives sedestadar (jeu sededestel). Hunspell has both sededesta and sedestadescha; the news list has only sededesta (43).
   - id: levar
     headword: levar
     pos: verb
@@ -82,12 +88,12 @@ words:
       participle: [sepreparau, sepreparaus, sepreparada, sepreparai, sepreparadas]
       imperative: [seprepara, sepreparei]
       gerund: sepreparond
-    meanings: { en: [to get ready], de: [sich vorbereiten], it: [prepararsi], fr: [se préparer] }
+    meanings: { en: [to get ready], de: [sich vorbereiten, sich bereit machen], it: [prepararsi], fr: [se préparer] }
     sentence: Mia sora ei el bogn e seprepara per las nozzas.
     sentenceForm: seprepara
     sentenceMeanings:
       en: My sister is in the bathroom getting ready for the wedding.
-      de: Meine Schwester ist im Bad und bereitet sich auf die Hochzeit vor.
+      de: Meine Schwester ist im Bad und macht sich für die Hochzeit bereit.
       it: Mia sorella è in bagno e si prepara per le nozze.
       fr: Ma sœur est dans la salle de bains et se prépare pour le mariage.
   - id: duscha
@@ -145,7 +151,7 @@ words:
       masculinePlural: sperts
       femininePlural: spertas
       predicative: sperts
-    meanings: { en: [fast, quick], de: [schnell, rasch], it: [veloce, velocemente], fr: [rapide, vite] }
+    meanings: { en: [fast, quick, quickly], de: [schnell, rasch], it: [veloce, velocemente], fr: [rapide, vite] }
     sentence: Jeu fetsch spert la duscha, mo duas minutas!
     sentenceMeanings:
       en: I'll have a quick shower, just two minutes!

@@ -17,12 +17,12 @@ words:
       de: die Tätigkeit oder Mühe
       it: l'attività o la fatica
       fr: l'activité ou l'effort
-    sentence: Ina gronda casa cun iert dat bia lavur.
+    sentence: Cun casa ed iert havein nus adina bia lavur.
     sentenceMeanings:
-      en: A big house with a garden is a lot of work.
-      de: Ein grosses Haus mit Garten macht viel Arbeit.
-      it: Una grande casa con giardino dà molto lavoro.
-      fr: Une grande maison avec jardin donne beaucoup de travail.
+      en: With a house and garden, we always have a lot of work.
+      de: Mit Haus und Garten haben wir immer viel Arbeit.
+      it: Con la casa e il giardino abbiamo sempre molto lavoro.
+      fr: Avec la maison et le jardin, nous avons toujours beaucoup de travail.
   - id: luvrar
     headword: luvrar
     pos: verb
@@ -185,7 +185,7 @@ words:
     meanings: { en: [order, tidiness], de: [Ordnung], it: [ordine], fr: [ordre] }
     sentence: Ti stos far uorden en tia combra!
     sentenceMeanings:
-      en: You have to put your room in order!
+      en: You have to tidy your room!
       de: Du musst in deinem Zimmer Ordnung machen!
       it: Devi fare ordine nella tua camera!
       fr: Tu dois mettre de l'ordre dans ta chambre !
@@ -369,6 +369,11 @@ words:
     pos: preposition
     pronunciation: ɔrt
     meanings: { en: [out of], de: [aus], it: [fuori da, da], fr: [hors de, de] }
+    hint:
+      en: from the inside of something
+      de: aus dem Innern von etwas
+      it: dall'interno di qualcosa
+      fr: de l'intérieur de quelque chose
     sentence: Rita pren ina cozza schubra ord la scaffa.
     sentenceMeanings:
       en: Rita takes a clean blanket out of the cupboard.

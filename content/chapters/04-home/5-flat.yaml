@@ -303,7 +303,7 @@ words:
       en: Drink your tea, it's getting cold!
       de: Trink deinen Tee, er wird kalt!
       it: Bevi il tuo tè, diventa freddo!
-      fr: Bois ton thé, il va être froid !
+      fr: Bois ton thé, il refroidit !
     phrases:
       - rm: haver freid
         meanings:
