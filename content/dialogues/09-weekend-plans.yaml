@@ -7,7 +7,7 @@ titles:
   fr: Projets pour le week-end
 setting:
   en: On Friday, Ursina runs into her friend Curdin. She has an invitation for him.
-  de: Am Freitag trifft Ursina ihren Freund Curdin. Sie hat eine Einladung für ihn.
+  de: Am Freitag begegnet Ursina ihrem alten Freund Curdin. Sie hat eine Einladung für ihn.
   it: Venerdì Ursina incontra il suo amico Curdin. Ha un invito per lui.
   fr: Vendredi, Ursina croise son ami Curdin. Elle a une invitation pour lui.
 lines:

@@ -86,6 +86,8 @@ words:
     phrases:
       - rm: mèl d'aviuls
         meanings: { en: bees' honey, de: Bienenhonig, it: miele d'api, fr: miel d'abeilles }
+    evidence:
+      meaning: Wiktionary labels both honey and jam as Sursilvan senses. The corpus confirms only honey, and specifies it as mèl d'aviuls in 3 of 7 lines.
   - id: frina
     headword: frina
     pos: noun
@@ -105,6 +107,7 @@ words:
     plural: pettas
     pronunciation: ˈpɛtə
     meanings: { en: [cake], de: [Kuchen], it: [torta], fr: [gâteau] }
+    synonyms: [tuorta]
     sentence: La tatta fa ina petta per miu natalezi.
     sentenceMeanings:
       en: Grandmother is making a cake for my birthday.
@@ -299,7 +302,7 @@ note:
     it: Noci e pere secche
     fr: Noix et poires séchées
   body:
-    en: Two specialities of Graubünden lie in almost every *pasternaria* in the Surselva. The *tuorta da nuschs* is shortcrust pastry filled with walnuts, caramel and cream; confectioners from the Engadine made it famous. Pear bread, *petta cun péra*, is dark and rich with dried pears, nuts and spices. Both keep for weeks. Pear bread is eaten in slices, often with butter.
+    en: You will find two specialities of Graubünden in almost every *pasternaria* in the Surselva. The *tuorta da nuschs* is shortcrust pastry filled with walnuts, caramel and cream; confectioners from the Engadine made it famous. Pear bread, *petta cun péra*, is dark and rich with dried pears, nuts and spices. Both keep for weeks. Pear bread is eaten in slices, often with butter.
     de: Zwei Bündner Spezialitäten liegen in fast jeder *pasternaria* der Surselva. Die *tuorta da nuschs* besteht aus Mürbeteig, gefüllt mit Baumnüssen, Caramel und Rahm; Engadiner Zuckerbäcker haben sie berühmt gemacht. Das Birnbrot, *petta cun péra*, ist dunkel und steckt voller Dörrbirnen, Nüsse und Gewürze. Beide halten sich wochenlang. Birnbrot isst man in Scheiben, oft mit Butter.
     it: In quasi ogni *pasternaria* della Surselva trovi due specialità grigionesi. La *tuorta da nuschs* è di pasta frolla ripiena di noci, caramello e panna; l'hanno resa famosa i pasticcieri engadinesi. Il pane alle pere, *petta cun péra*, è scuro e ricco di pere secche, noci e spezie. Entrambi si conservano per settimane. Il pane alle pere si mangia a fette, spesso con il burro.
     fr: Dans presque chaque *pasternaria* de la Surselva, vous trouverez deux spécialités grisonnes. La *tuorta da nuschs* est une pâte sablée fourrée de noix, de caramel et de crème ; les pâtissiers engadinois l'ont rendue célèbre. Le pain aux poires, *petta cun péra*, est sombre et riche en poires séchées, en noix et en épices. Tous deux se gardent des semaines. Le pain aux poires se mange en tranches, souvent beurrées.

@@ -12,12 +12,12 @@ words:
     plural: fretgs
     pronunciation: fretɕ
     meanings: { en: [fruit], de: [Frucht], it: [frutto], fr: [fruit] }
-    sentence: La citrona ei buc in fretg dultsch.
+    sentence: Vul ti in fretg? Nus havein meila e péra.
     sentenceMeanings:
-      en: The lemon is not a sweet fruit.
-      de: Die Zitrone ist keine süsse Frucht.
-      it: Il limone non è un frutto dolce.
-      fr: Le citron n'est pas un fruit sucré.
+      en: Do you want a piece of fruit? We have apples and pears.
+      de: Willst du eine Frucht? Wir haben Äpfel und Birnen.
+      it: Vuoi un frutto? Abbiamo mele e pere.
+      fr: Tu veux un fruit ? Nous avons des pommes et des poires.
   - id: meil
     headword: meil
     pos: noun

@@ -19,10 +19,15 @@ words:
       imperative: [cuschina, cuschinei]
       gerund: cuschinond
     meanings: { en: [to cook], de: [kochen], it: [cucinare], fr: [cuisiner] }
+    hint:
+      en: to make a meal
+      de: eine Mahlzeit zubereiten
+      it: preparare un pasto
+      fr: préparer un repas
     sentence: Oz cuschina il bab per diesch persunas.
     sentenceForm: cuschina
     sentenceMeanings:
-      en: Today Father is cooking for ten people.
+      en: Today Dad is cooking for ten people.
       de: Heute kocht der Vater für zehn Personen.
       it: Oggi il papà cucina per dieci persone.
       fr: Aujourd'hui, papa cuisine pour dix personnes.
@@ -32,12 +37,12 @@ words:
     pronunciation: kuˈer
     auxiliary: haver
     forms:
-      present: [coiel, cois, coi, cuin, cuis, coian]
+      present: [coiel, cois, coi, null, null, coian]
       imperfect: [cuevel, cuevas, cueva, cuevan, cuevas, cuevan]
       conditional: [cuess, cuesses, cuess, cuessen, cuesses, cuessen]
-      subjunctive: [coigi, coigies, coigi, cuîen, cuîes, coigien]
+      subjunctive: [coigi, coigies, coigi, null, null, coigien]
       participle: [cotg, cotgs, cotga, cotgs, cotgas]
-      imperative: [coi, cui]
+      imperative: [coi, null]
       gerund: cuend
     meanings: { en: [to boil, to cook], de: [sieden, kochen], it: [cuocere, bollire], fr: [cuire, bouillir] }
     hint:
@@ -52,12 +57,12 @@ words:
       it: Le patate devono cuocere ancora dieci minuti.
       fr: Les pommes de terre doivent cuire encore dix minutes.
     irregularNote:
-      en: 'Irregular: *jeu coiel*, *el coi*. The participle is *cotg*.'
-      de: 'Unregelmässig: *jeu coiel*, *el coi*. Das Partizip lautet *cotg*.'
-      it: 'Irregolare: *jeu coiel*, *el coi*. Il participio è *cotg*.'
-      fr: 'Irrégulier : *jeu coiel*, *el coi*. Le participe est *cotg*.'
+      en: "Irregular: *l'aua coi*, the water is boiling. The participle is *cotg*."
+      de: "Unregelmässig: *l'aua coi*, das Wasser kocht. Das Partizip lautet *cotg*."
+      it: "Irregolare: *l'aua coi*, l'acqua bolle. Il participio è *cotg*."
+      fr: "Irrégulier : *l'aua coi*, l'eau bout. Le participe est *cotg*."
     evidence:
-      forms: Hunspell lists coiel, cois, coi, coian and coigi; coi has a news count of 7. Their slots are model-assigned. The glosses give cotg as boiled (iev cotg, schambun cotg).
+      forms: Hunspell lists coiel, cois, coi, coian and coigi; coi has a news count of 7. Their slots are model-assigned. The nus and vus cells are unconfirmed, because cuin and cuis also belong to cuir, and cuein and cueis to cuar. The glosses give cotg as boiled (iev cotg, schambun cotg).
   - id: barsar
     headword: barsar
     pos: verb
@@ -75,7 +80,7 @@ words:
     sentence: La mumma brassa ils truffels cun pischada.
     sentenceForm: brassa
     sentenceMeanings:
-      en: Mother fries the potatoes in butter.
+      en: Mum fries the potatoes in butter.
       de: Die Mutter brät die Kartoffeln mit Butter.
       it: La mamma rosola le patate nel burro.
       fr: Maman fait revenir les pommes de terre au beurre.
@@ -265,7 +270,7 @@ words:
       fr: Pour cette recette, il te faut cent grammes de sucre.
     evidence:
       meaning: The dictionary glosses the phrase duatschien grams as zweihundert Gramm; grams has a news count of 95.
-      gender: Model judgement, as for Italian grammo and French gramme. The data has only a guess from the ending.
+      gender: The learner's dictionary classes the compound kilo(gram) as masculine, and its Sursilvan and Rumantsch Grischun spellings are identical. No source has gram with an article.
   - id: liter
     headword: liter
     pos: noun

@@ -80,12 +80,12 @@ words:
     plural: scadiolas
     pronunciation: ʃkəˈdjɔlə
     meanings: { en: [cup], de: [Tasse], it: [tazza], fr: [tasse] }
-    sentence: Has ti temps per ina scadiola te?
+    sentence: Beibas ti aunc ina scadiola te cun mei?
     sentenceMeanings:
-      en: Do you have time for a cup of tea?
-      de: Hast du Zeit für eine Tasse Tee?
-      it: Hai tempo per una tazza di tè?
-      fr: Tu as le temps de prendre une tasse de thé ?
+      en: Will you have another cup of tea with me?
+      de: Trinkst du noch eine Tasse Tee mit mir?
+      it: Bevi ancora una tazza di tè con me?
+      fr: Tu bois encore une tasse de thé avec moi ?
     evidence:
       gender: The corpus has ina scadiola and ella scadiola, both feminine.
   - id: migiel
@@ -127,12 +127,12 @@ words:
     plural: gentars
     pronunciation: dʑənˈtar
     meanings: { en: [lunch, to have lunch], de: [Mittagessen, zu Mittag essen], it: [pranzo, pranzare], fr: [repas de midi, déjeuner] }
-    sentence: Tier nus ei il gentar promts allas dudisch.
+    sentence: Tier nus dat ei gentar allas dudisch.
     sentenceMeanings:
-      en: At our house lunch is ready at twelve.
-      de: Bei uns ist das Mittagessen um zwölf bereit.
-      it: Da noi il pranzo è pronto alle dodici.
-      fr: Chez nous, le déjeuner est prêt à midi.
+      en: At our house lunch is at twelve.
+      de: Bei uns gibt es um zwölf Mittagessen.
+      it: Da noi il pranzo è alle dodici.
+      fr: Chez nous, le déjeuner est servi à midi.
   - id: tscheina
     headword: tscheina
     pos: noun
@@ -253,7 +253,7 @@ words:
       participle: [gustau, gustaus, gustada, gustai, gustadas]
       imperative: [gusta, gustei]
       gerund: gustond
-    meanings: { en: [to taste, to taste good], de: [schmecken, kosten], it: [gustare, avere un buon sapore], fr: [goûter, avoir bon goût] }
+    meanings: { en: [to taste good, to taste], de: [schmecken, kosten], it: [avere un buon sapore, gustare], fr: [avoir bon goût, goûter] }
     sentence: Tia suppa da legums gusta fetg bein.
     sentenceForm: gusta
     sentenceMeanings:
@@ -289,7 +289,7 @@ words:
       fr: une plus grande quantité ; pas devant un adjectif
     sentence: Miu frar pign maglia dapli ch'il bab.
     sentenceMeanings:
-      en: My little brother eats more than Father.
+      en: My little brother eats more than Dad.
       de: Mein kleiner Bruder isst mehr als der Vater.
       it: Il mio fratellino mangia più del papà.
       fr: Mon petit frère mange plus que papa.

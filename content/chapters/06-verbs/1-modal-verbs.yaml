@@ -109,7 +109,7 @@ words:
     sentence: La dumengia lai la mumma durmir ils affons.
     sentenceForm: lai
     sentenceMeanings:
-      en: On Sundays Mother lets the children sleep.
+      en: On Sundays Mum lets the children sleep.
       de: Sonntags lässt die Mutter die Kinder schlafen.
       it: La domenica la mamma lascia dormire i bambini.
       fr: Le dimanche, maman laisse dormir les enfants.
@@ -204,6 +204,11 @@ words:
       imperative: [resta, restei]
       gerund: restond
     meanings: { en: [to stay, to remain], de: [bleiben, übrig bleiben], it: [restare, rimanere], fr: [rester] }
+    hint:
+      en: also said of what is left over
+      de: auch von dem, was noch da ist
+      it: si dice anche di ciò che avanza
+      fr: se dit aussi de ce qui est en surplus
     sentence: Meis vus gia ni resteis vus tochen dumengia?
     sentenceForm: resteis
     sentenceMeanings:
@@ -225,6 +230,11 @@ words:
       imperative: [daventa, daventei]
       gerund: daventond
     meanings: { en: [to become], de: [werden], it: [diventare], fr: [devenir] }
+    hint:
+      en: not the verb that also means ‘to come’
+      de: nicht das Verb, das auch «kommen» heisst
+      it: non il verbo che significa anche «venire»
+      fr: pas le verbe qui signifie aussi « venir »
     sentence: Mia feglia fa bugen paun e vul daventar pasternera.
     sentenceMeanings:
       en: My daughter likes baking bread and wants to become a baker.
@@ -248,7 +258,7 @@ words:
     sentence: Il bab lubescha buca da magliar en letg.
     sentenceForm: lubescha
     sentenceMeanings:
-      en: Father doesn't allow eating in bed.
+      en: Dad doesn't allow eating in bed.
       de: Der Vater erlaubt nicht, im Bett zu essen.
       it: Il papà non permette di mangiare a letto.
       fr: Papa ne permet pas de manger au lit.
@@ -322,7 +332,7 @@ words:
     meanings: { en: [possible], de: [möglich], it: [possibile], fr: [possible] }
     sentence: Eis ei pusseivel da pagar pér damaun?
     sentenceMeanings:
-      en: Is it possible not to pay until tomorrow?
+      en: Is it possible to put off paying until tomorrow?
       de: Ist es möglich, erst morgen zu bezahlen?
       it: È possibile pagare solo domani?
       fr: Est-il possible de ne payer que demain ?
@@ -344,7 +354,7 @@ words:
     sentenceMeanings:
       en: Thank you, but a present really isn't necessary.
       de: Danke, aber ein Geschenk ist wirklich nicht nötig.
-      it: Grazie, ma un regalo non è proprio necessario.
+      it: Grazie, ma un regalo non è affatto necessario.
       fr: Merci, mais un cadeau n'est vraiment pas nécessaire.
   - id: plan
     headword: plan

@@ -50,7 +50,7 @@ words:
       en: I ask in Romansh and he answers in German.
       de: Ich frage auf Romanisch, und er antwortet auf Deutsch.
       it: Io domando in romancio e lui risponde in tedesco.
-      fr: Je demande en romanche et il répond en allemand.
+      fr: Je pose la question en romanche et il répond en allemand.
   - id: damonda
     headword: damonda
     pos: noun
@@ -146,12 +146,12 @@ words:
       imperative: [cloma, clamei]
       gerund: clamond
     meanings: { en: [to call], de: [rufen], it: [chiamare], fr: [appeler] }
-    sentence: Sas ti clamar il bab? La tscheina ei promta.
+    sentence: Sas ti clamar il bab? El ei en tschaler.
     sentenceMeanings:
-      en: Can you call Dad? Dinner is ready.
-      de: Kannst du den Vater rufen? Das Abendessen ist bereit.
-      it: Puoi chiamare il papà? La cena è pronta.
-      fr: Tu peux appeler papa ? Le repas du soir est prêt.
+      en: Can you call Dad? He's in the cellar.
+      de: Kannst du den Vater rufen? Er ist im Keller.
+      it: Puoi chiamare il papà? È in cantina.
+      fr: Tu peux appeler papa ? Il est à la cave.
     irregularNote:
       en: 'The stem changes when it is stressed: *jeu clomel*, but *nus clamein*.'
       de: 'Der Stamm ändert sich, wenn er betont ist: *jeu clomel*, aber *nus clamein*.'

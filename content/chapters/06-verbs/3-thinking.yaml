@@ -87,7 +87,7 @@ words:
     sentenceMeanings:
       en: What do you think, is Reto still coming today?
       de: Was denkst du, kommt Reto heute noch?
-      it: Che cosa pensi, Reto viene ancora oggi?
+      it: Che ne pensi, Reto arriva entro oggi?
       fr: Qu'en penses-tu, Reto va-t-il encore venir aujourd'hui ?
     irregularNote:
       en: 'The stem changes when it is stressed: *jeu tratgel*, but *nus tertgein*.'
@@ -108,6 +108,11 @@ words:
       imperative: [manegia, manegei]
       gerund: manegiond
     meanings: { en: [to mean, to think], de: [meinen], it: [intendere, ritenere], fr: [vouloir dire, estimer] }
+    hint:
+      en: what a speaker has in mind
+      de: was jemand sagen will
+      it: ciò che vuole dire chi parla
+      fr: ce qu'a en tête la personne qui parle
     sentence: Manegias ti Gion ni siu frar?
     sentenceForm: manegias
     sentenceMeanings:

@@ -27,10 +27,10 @@ words:
       it: Reto ha fretta e corre a casa.
       fr: Reto est pressé et court à la maison.
     irregularNote:
-      en: 'The stem changes when it is stressed: *jeu cuorel*, but *nus currin*.'
-      de: 'Der Stamm ändert sich, wenn er betont ist: *jeu cuorel*, aber *nus currin*.'
-      it: 'La radice cambia quando è accentata: *jeu cuorel*, ma *nus currin*.'
-      fr: 'Le radical change quand il est accentué : *jeu cuorel*, mais *nus currin*.'
+      en: "The stem changes when the ending is stressed: *jeu cuorel*, but *nus currin*."
+      de: "Der Stamm ändert sich, wenn die Endung betont ist: *jeu cuorel*, aber *nus currin*."
+      it: "La radice cambia quando l'accento cade sulla desinenza: *jeu cuorel*, ma *nus currin*."
+      fr: "Le radical change quand la terminaison est accentuée : *jeu cuorel*, mais *nus currin*."
   - id: curdar
     headword: curdar
     pos: verb
@@ -70,6 +70,7 @@ words:
       imperative: [passa, passei]
       gerund: passond
     meanings: { en: [to pass, to go by], de: [vorbeigehen, vorbeifahren], it: [passare], fr: [passer] }
+    synonyms: [vargar]
     sentence: Il camerier sa buca passar denter las meisas.
     sentenceMeanings:
       en: The waiter can't pass between the tables.
@@ -211,8 +212,8 @@ words:
   - id: suandar
     headword: suandar
     pos: verb
-    pronunciation: swanˈdar
-    auxiliary: haver
+    pronunciation: swənˈdar
+    auxiliary: esser
     forms:
       present: [suondel, suondas, suonda, suandein, suandeis, suondan]
       imperfect: [suandavel, suandavas, suandava, suandavan, suandavas, suandavan]
@@ -221,7 +222,7 @@ words:
       participle: [suandau, suandaus, suandada, suandai, suandadas]
       imperative: [suonda, suandei]
       gerund: suandond
-    meanings: { en: [to follow], de: [folgen, befolgen], it: [seguire], fr: [suivre] }
+    meanings: { en: [to follow], de: [folgen], it: [seguire], fr: [suivre] }
     sentence: Ils hosps suondan igl ustier en stiva.
     sentenceForm: suondan
     sentenceMeanings:
@@ -234,6 +235,8 @@ words:
       de: 'Der Stamm ändert sich, wenn er betont ist: *jeu suondel*, aber *nus suandein*.'
       it: 'La radice cambia quando è accentata: *jeu suondel*, ma *nus suandein*.'
       fr: 'Le radical change quand il est accentué : *jeu suondel*, mais *nus suandein*.'
+    evidence:
+      forms: The corpus has the auxiliary esser in 3 lines, all for going or coming after, and haver in 1, for following advice.
   - id: bandunar
     headword: bandunar
     pos: verb
@@ -333,10 +336,10 @@ words:
       it: Chi getta sempre rifiuti nel nostro giardino?
       fr: Qui jette toujours des déchets dans notre jardin ?
     irregularNote:
-      en: The participle is *fiers*, feminine *fiersa*.
-      de: Das Partizip lautet *fiers*, weiblich *fiersa*.
-      it: Il participio è *fiers*, al femminile *fiersa*.
-      fr: Le participe est *fiers*, au féminin *fiersa*.
+      en: "The stem changes: *el fiera*, but *nus frin*. The participle is *fiers*."
+      de: "Der Stamm ändert sich: *el fiera*, aber *nus frin*. Das Partizip lautet *fiers*."
+      it: "La radice cambia: *el fiera*, ma *nus frin*. Il participio è *fiers*."
+      fr: "Le radical change : *el fiera*, mais *nus frin*. Le participe est *fiers*."
   - id: pender
     headword: pender
     pos: verb
@@ -371,6 +374,7 @@ words:
       participle: [sortiu, sortius, sortida, sorti, sortidas]
       imperative: [sortescha, sorti]
       gerund: sortend
+      variant: [sorta, sortan]
     meanings: { en: [to go out, to come out], de: [hinausgehen, ausgehen], it: [uscire], fr: [sortir] }
     sentence: Da mesanotg sorteschan ils davos hosps dall'ustria.
     sentenceForm: sorteschan
@@ -384,12 +388,12 @@ words:
     pos: adverb
     pronunciation: nəˈven
     meanings: { en: [away], de: [weg, fort], it: [via, lontano], fr: [au loin, parti] }
-    sentence: Va buca naven, il gentar ei gleiti promts!
+    sentence: Va buca naven, resta aunc in mument!
     sentenceMeanings:
-      en: Don't go away, lunch will be ready soon!
-      de: Geh nicht weg, das Mittagessen ist bald bereit!
-      it: Non andare via, il pranzo è quasi pronto!
-      fr: Ne t'en va pas, le repas de midi est bientôt prêt !
+      en: Don't go away, stay a moment longer!
+      de: Geh nicht weg, bleib noch einen Moment!
+      it: Non andare via, resta ancora un momento!
+      fr: Ne t'en va pas, reste encore un moment !
     phrases:
       - rm: naven dad ussa
         meanings: { en: from now on, de: von jetzt an, it: d'ora in poi, fr: désormais }

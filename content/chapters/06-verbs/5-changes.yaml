@@ -19,6 +19,11 @@ words:
       imperative: [mida, midei]
       gerund: midond
     meanings: { en: [to change], de: [ändern, wechseln], it: [cambiare], fr: [changer] }
+    hint:
+      en: to make something different, or to swap it
+      de: etwas anders machen oder austauschen
+      it: modificare o sostituire qualcosa
+      fr: modifier ou remplacer quelque chose
     sentence: Ti midas mintga di tes plans!
     sentenceForm: midas
     sentenceMeanings:
@@ -316,10 +321,15 @@ words:
       imperative: [prepara, preparei]
       gerund: preparond
     meanings: { en: [to prepare], de: [vorbereiten, zubereiten], it: [preparare], fr: [préparer] }
+    hint:
+      en: never in the sense of mending
+      de: nie im Sinn von flicken
+      it: mai nel senso di aggiustare
+      fr: jamais au sens de réparer
     sentence: Il bab prepara gia la marenda per damaun.
     sentenceForm: prepara
     sentenceMeanings:
-      en: Father is already preparing tomorrow's snack.
+      en: Dad is already preparing tomorrow's snack.
       de: Der Vater bereitet schon den Imbiss für morgen vor.
       it: Il papà prepara già la merenda per domani.
       fr: Papa prépare déjà le goûter de demain.
@@ -342,7 +352,7 @@ words:
     gender: f
     plural: fins
     pronunciation: fin
-    meanings: { en: [end, fine], de: [Ende, fein], it: [fine, sottile], fr: [fin] }
+    meanings: { en: [end], de: [Ende], it: [fine], fr: [fin] }
     sentence: Alla fin dil meins paghein nus il tscheins.
     sentenceMeanings:
       en: At the end of the month we pay the rent.
