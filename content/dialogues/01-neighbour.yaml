@@ -26,12 +26,26 @@ lines:
       it: Sì, buongiorno! Mi chiamo Laura.
       fr: Oui, bonjour ! Je m'appelle Laura.
   - speaker: Martin
-    rm: Fa plascher, jeu sun Martin. Danunder eis ti, Laura?
+    rm: Fa plascher, jeu sun Martin. Lein dir ti?
     meanings:
-      en: Pleased to meet you, I'm Martin. Where are you from, Laura?
-      de: Freut mich, ich bin Martin. Woher bist du, Laura?
-      it: Piacere, io sono Martin. Di dove sei, Laura?
-      fr: Enchanté, je suis Martin. D'où es-tu, Laura ?
+      en: Pleased to meet you, I'm Martin. Shall we use the informal “you”?
+      de: Freut mich, ich bin Martin. Wollen wir Du sagen?
+      it: Piacere, io sono Martin. Ci diamo del tu?
+      fr: Enchanté, je suis Martin. On se dit tu ?
+  - speaker: Laura
+    rm: Gie, fetg bugen!
+    meanings:
+      en: Yes, I'd be very glad to!
+      de: Ja, sehr gern!
+      it: Sì, molto volentieri!
+      fr: Oui, très volontiers !
+  - speaker: Martin
+    rm: Danunder eis ti, Laura? E tgei fas ti cheu?
+    meanings:
+      en: Where are you from, Laura? And what do you do here?
+      de: Woher bist du, Laura? Und was machst du hier?
+      it: Di dove sei, Laura? E che cosa fai qui?
+      fr: D'où es-tu, Laura ? Et que fais-tu ici ?
   - speaker: Laura
     rm: Plaunsiu, per plascher! Jeu capeschel mo empau romontsch.
     meanings:

@@ -7,7 +7,7 @@ titles:
   fr: Quand es-tu libre ?
 setting:
   en: Two old friends run into each other in Ilanz and get out their diaries.
-  de: Zwei alte Bekannte treffen sich zufällig in Ilanz und zücken ihre Agenden.
+  de: Zwei alte Freunde treffen sich zufällig in Ilanz und zücken ihre Agenden.
   it: Due vecchi amici si incontrano per caso a Ilanz e tirano fuori l'agenda.
   fr: Deux vieux amis se croisent à Ilanz et sortent leur agenda.
 lines:

@@ -53,7 +53,7 @@ roots:
       en: "Latin borrowed this word from Greek, where it meant a group of seven. Centuries of use have worn it down to two syllables; the same Greek seven stands in “heptagon”."
       de: "Das Latein entlehnte das Wort aus dem Griechischen, wo es eine Siebenzahl bezeichnete. Die Jahrhunderte haben es auf zwei Silben abgeschliffen."
       it: "Il latino prese la parola dal greco, dove indicava un gruppo di sette. I secoli l'hanno ridotta a due sillabe; in italiano la riconosci nel dotto «ebdomadario»."
-      fr: "Le latin a emprunté ce mot au grec, où il désignait un groupe de sept. Les siècles l'ont réduit à deux syllabes ; vous le retrouvez intact dans « hebdomadaire »."
+      fr: "Le latin a emprunté ce mot au grec, où il désignait un groupe de sept. Les siècles l'ont réduit à deux syllabes ; vous le reconnaissez mieux dans « hebdomadaire »."
 
   - id: mesjamna
     rm: mesjamna
@@ -84,16 +84,6 @@ roots:
       de: "Das lateinische Wort bedeutete «scharlachrot», nach einem kostbaren Farbstoff aus Schildläusen. Im Romanischen wurde es zum gewöhnlichen Rot; die weibliche Form *cotschna* verrät die Herkunft noch."
       it: "In latino voleva dire «scarlatto», da una preziosa tintura ricavata da insetti, e ha dato il nome alla «coccinella». In romancio è il rosso di tutti i giorni; il femminile *cotschna* ne mostra ancora l'origine."
       fr: "Le mot latin signifiait « écarlate », d'après une précieuse teinture tirée d'insectes, et il a donné son nom à la « coccinelle ». En romanche, c'est le rouge ordinaire ; le féminin *cotschna* en montre encore l'origine."
-
-  - id: mellen
-    rm: mellen
-    latin: melinus
-    meanings: { en: yellow, de: gelb, it: giallo, fr: jaune }
-    note:
-      en: "In Latin this was one particular shade, the yellow of a quince. Behind it lies a Greek word for apple or quince that also gave English “melon” and “marmalade”."
-      de: "Im Latein war das ein ganz bestimmter Farbton: quittengelb. Dahinter steht ein griechisches Wort für Apfel oder Quitte, das auch in «Melone» und «Marmelade» steckt."
-      it: "In latino era una sfumatura precisa, il giallo della cotogna. All'origine c'è la stessa parola greca da cui viene «mela»."
-      fr: "En latin, c'était une nuance précise, le jaune du coing. À l'origine se trouve un nom grec de la pomme et du coing, présent aussi dans « melon » et « marmelade »."
 
   - id: entscheiver
     rm: entscheiver
@@ -211,7 +201,7 @@ roots:
     meanings: { en: head, de: Kopf, it: testa, fr: tête }
     note:
       en: "Sursilvan still uses the classical word for the head on your shoulders. English has it only at one remove, in “captain”, “capital” and “chief”."
-      de: "Das Sursilvan braucht noch das klassische Wort für den Kopf. Im Deutschen steckt es in «Kapitän», «Kapitel» und «Chef»."
+      de: "Das Sursilvan verwendet noch das klassische Wort für den Kopf. Im Deutschen steckt es in «Kapitän», «Kapitel» und «Chef»."
       it: "È l'italiano «capo», con la c iniziale ammorbidita in tg. Anche in Surselva convive con *testa*, che in latino era un vaso di terracotta."
       fr: "C'est le français « chef », qui désignait la tête, comme encore dans « couvre-chef ». Dans les deux mots, le c latin s'est adouci devant a."
 

@@ -24,7 +24,7 @@ groups:
       - id: soft-g
         ipa: dʑ
         spellings: [g, gi]
-        examples: [gie, gidar, baselgia]
+        examples: [bugen, gidar, baselgia]
         descriptions:
           en: "A light version of the j in “jeep”: the sound of tg with the voice added. It is written g before e and i, and gi before other vowels, where the i is silent."
           de: "Wie ein eng verbundenes dj in «Nadja», das stimmhafte Gegenstück zu tg. Vor e und i steht g; vor anderen Vokalen steht gi, und das i bleibt stumm."
@@ -319,10 +319,10 @@ groups:
         spellings: [c, cc, ch, q, g]
         examples: [casa, cheu, fiug]
         descriptions:
-          en: "As in “skin”. It is written c, but ch before e and i, as in “chemist”, and q before the sound w. A g at the end of a word sounds the same."
-          de: "Ein k ohne Hauch und ohne Kratzen. Geschrieben wird c, in qu ein q und vor e und i ch, das nie wie in «ich» oder «ach» klingt. Auch g wird am Wortende zu k."
-          it: "La c di «casa», scritta come in italiano: c, ch davanti a e, i, e q nel gruppo qu. Suona così anche la g in fine di parola."
-          fr: "Le c de « car ». Il s'écrit c, q dans le groupe qu, et ch devant e et i, comme dans « orchestre ». Un g en fin de mot se prononce de même."
+          en: "As in “skin”. It is written c, but ch before e and i, as in “chemist”, and q before the sound w. A final g after a vowel sounds the same."
+          de: "Ein k ohne Hauch und ohne Kratzen. Geschrieben wird c, in qu ein q und vor e und i ch, das nie wie in «ich» oder «ach» klingt. Auch g nach einem Vokal wird am Wortende zu k."
+          it: "La c di «casa», scritta come in italiano: c, ch davanti a e, i, e q nel gruppo qu. Suona così anche la g finale dopo una vocale."
+          fr: "Le c de « car ». Il s'écrit c, q dans le groupe qu, et ch devant e et i, comme dans « orchestre ». Un g final après une voyelle se prononce de même."
       - id: hard-g
         ipa: ɡ
         spellings: [g, gh]
@@ -373,10 +373,10 @@ groups:
         spellings: [h]
         examples: [hotel, hobi]
         descriptions:
-          en: "As in “house”, mostly in borrowed words. In ch, gh and sch the h has no sound of its own."
-          de: "Wie in «Haus», vor allem in Lehnwörtern. In ch, gh und sch hat das h keinen eigenen Laut."
-          it: "Un soffio, come nell'inglese «house», soprattutto nei prestiti. In ch, gh e sch la h non ha un suono proprio."
-          fr: "Un souffle, comme dans l'anglais « house », surtout dans les emprunts. Dans ch, gh et sch, le h n'a pas de son propre."
+          en: "As in “house”, mostly in borrowed words; in *haver* and its forms it is silent. In ch, gh and sch the h has no sound of its own."
+          de: "Wie in «Haus», vor allem in Lehnwörtern; in *haver* und seinen Formen ist es stumm. In ch, gh und sch hat das h keinen eigenen Laut."
+          it: "Un soffio, come nell'inglese «house», soprattutto nei prestiti; in *haver* e nelle sue forme la h è muta. In ch, gh e sch la h non ha un suono proprio."
+          fr: "Un souffle, comme dans l'anglais « house », surtout dans les emprunts ; il est muet dans *haver* et ses formes. Dans ch, gh et sch, le h n'a pas de son propre."
       - id: m
         ipa: m
         spellings: [m, mm]
@@ -421,7 +421,7 @@ groups:
           en: "Many speakers in the Surselva make it at the back of the mouth, as in French; others trill it with the tip of the tongue. Either will do, but always sound it, even at the end of a word."
           de: "In der Surselva hörst du das Zäpfchen-r ebenso wie das gerollte. Beide sind richtig; sprich es aber auch am Wortende deutlich aus."
           it: "In Surselva senti spesso la erre alla francese, ma va bene anche quella italiana."
-          fr: "Dans la Surselva, on entend le r du français aussi bien que le r roulé. Prononcez-le toujours, même à la fin des infinitifs."
+          fr: "En Surselva, on entend le r du français aussi bien que le r roulé. Prononcez-le toujours, même à la fin des infinitifs."
       - id: j
         ipa: j
         spellings: [j, i]

@@ -110,11 +110,16 @@ words:
       de: Hallo, Reto! Wie geht's?
       it: Ciao, Reto! Come va?
       fr: Salut, Reto ! Ça va ?
+    irregularNote:
+      en: 'On its own, *tgau* is a greeting. With an article it is a masculine noun: *il tgau*, “the head”.'
+      de: 'Allein ist *tgau* ein Gruss. Mit Artikel ist es ein männliches Nomen: *il tgau*, «der Kopf».'
+      it: "Da solo, *tgau* è un saluto. Con l'articolo è un nome maschile: *il tgau*, «la testa»."
+      fr: "Seul, *tgau* est une salutation. Avec un article, c'est un nom masculin : *il tgau*, « la tête »."
   - id: adia
     headword: adia
     pos: interjection
     pronunciation: əˈdiə
-    meanings: { en: [goodbye, farewell], de: [adieu, Abschied], it: [arrivederci, addio], fr: [au revoir, adieu] }
+    meanings: { en: [goodbye, farewell], de: [adieu, leb wohl], it: [arrivederci, addio], fr: [au revoir, adieu] }
     sentence: Adia, Maria, e buna notg!
     sentenceMeanings:
       en: Goodbye, Maria, and good night!
@@ -136,7 +141,7 @@ words:
     meanings: { en: [on, onto], de: [auf], it: [su], fr: [sur] }
     hint:
       en: touching the top of something
-      de: oben an einer Fläche
+      de: in Kontakt mit der Oberseite
       it: a contatto con una superficie
       fr: au contact d'une surface
     sentence: Il caffè ei sin meisa.
@@ -161,10 +166,15 @@ words:
     meanings: { en: [to see each other, to meet again], de: [sich sehen, sich wiedersehen], it: [vedersi, rivedersi], fr: [se voir, se revoir] }
     sentence: Engraziel e sin seveser, signur Derungs!
     sentenceMeanings:
-      en: Thank you and see you again, Mr Derungs!
+      en: Thank you and goodbye, Mr Derungs!
       de: Danke und auf Wiedersehen, Herr Derungs!
       it: Grazie e arrivederci, signor Derungs!
       fr: Merci et au revoir, monsieur Derungs !
+    irregularNote:
+      en: For now you only need the farewell *sin seveser*, literally “until we see each other”.
+      de: Vorerst brauchst du nur den Gruss *sin seveser*. Er ist gebaut wie «auf Wiedersehen».
+      it: Per ora ti basta il saluto *sin seveser*, costruito come «arrivederci».
+      fr: Pour l'instant, retenez la formule *sin seveser*, construite comme « au revoir ».
     phrases:
       - rm: sin seveser
         meanings:
@@ -194,7 +204,7 @@ words:
   - id: fetg
     headword: fetg
     pos: adverb
-    pronunciation: fetɕ
+    pronunciation: fɛtɕ
     meanings: { en: [very, very much], de: [sehr], it: [molto], fr: [très, beaucoup] }
     hint:
       en: to a high degree
@@ -247,10 +257,10 @@ words:
       it: Disentis mi piace.
       fr: Disentis me plaît.
     irregularNote:
-      en: 'The stem shortens when it is stressed: *quei plai a mi* means “I like that”.'
-      de: 'Betont wird der Stamm kürzer: *quei plai a mi* heisst «das gefällt mir».'
-      it: 'Quando è accentata, la radice si accorcia: *quei plai a mi* significa «questo mi piace».'
-      fr: "Le radical raccourcit sous l'accent : *quei plai a mi* signifie « cela me plaît »."
+      en: 'The stem shortens when it is stressed: *quei plai a mi* means “I like that”. As a noun, *il plascher* is “pleasure”.'
+      de: 'Betont wird der Stamm kürzer: *quei plai a mi* heisst «das gefällt mir». Das Nomen *il plascher* heisst «die Freude».'
+      it: 'Quando è accentata, la radice si accorcia: *quei plai a mi* significa «questo mi piace». Come nome, *il plascher* è «il piacere».'
+      fr: "Le radical raccourcit sous l'accent : *quei plai a mi* signifie « cela me plaît ». Le nom *il plascher* veut dire « le plaisir »."
     phrases:
       - rm: per plascher
         meanings:
@@ -273,7 +283,7 @@ words:
   - id: gie
     headword: gie
     pos: interjection
-    pronunciation: dʑiə
+    pronunciation: dʑe
     meanings: { en: [yes], de: [ja], it: [sì], fr: [oui] }
     sentence: In caffè? Gie, per plascher!
     sentenceMeanings:
@@ -366,7 +376,7 @@ words:
     sentenceMeanings:
       en: Thank you very much, Mr and Mrs Candinas!
       de: Vielen Dank, Herr und Frau Candinas!
-      it: Grazie mille, signore e signora Candinas!
+      it: Grazie mille, signor e signora Candinas!
       fr: Merci beaucoup, monsieur et madame Candinas !
 note:
   kind: culture
@@ -379,19 +389,19 @@ note:
     en: |-
       In the villages of the Surselva, people greet whoever they meet, strangers included. Say *bien di* by day and *buna sera* from the later afternoon on, and leave with *sin seveser* or *adia*.
 
-      Friends, family and children are *ti*, and for them *tgau* is both hello and goodbye. Any other adult is *Vus*, written with a capital, and *signur* or *dunna* goes before the surname.
+      Friends, family and children are *ti*, and for them *tgau* is both hello and goodbye. Other adults are *Vus*, with a capital, until one of you offers *ti*. *Signur* or *dunna* goes before the surname.
     de: |-
       In den Dörfern der Surselva grüsst man alle, auch Fremde. Tagsüber sagst du *bien di*, ab dem späteren Nachmittag *buna sera*, zum Abschied *sin seveser* oder *adia*.
 
-      Zu Freunden, Verwandten und Kindern sagst du *ti*; bei ihnen passt *tgau* beim Kommen und beim Gehen. Andere Erwachsene sprichst du mit *Vus* an, grossgeschrieben wie «Sie». Vor dem Nachnamen steht *signur* oder *dunna*.
+      Zu Freunden, Verwandten und Kindern sagst du *ti*; bei ihnen passt *tgau* beim Kommen und beim Gehen. Andere Erwachsene sprichst du mit *Vus* an, grossgeschrieben wie «Sie», bis jemand das Du anbietet. Vor dem Nachnamen steht *signur* oder *dunna*.
     it: |-
       Nei villaggi della Surselva si saluta chiunque, anche gli sconosciuti. Di giorno dici *bien di*, dal tardo pomeriggio *buna sera*, e ti congedi con *sin seveser* o *adia*.
 
-      Con amici, parenti e bambini usi *ti*, e *tgau* vale all'arrivo e alla partenza, come «ciao». Agli altri adulti dai del *Vus*, con la maiuscola. Davanti al cognome si mette *signur* o *dunna*.
+      Con amici, parenti e bambini usi *ti*, e *tgau* vale all'arrivo e alla partenza, come «ciao». Agli altri adulti dai del *Vus*, con la maiuscola, finché uno dei due non propone il *ti*. Davanti al cognome si mette *signur* o *dunna*.
     fr: |-
       Dans les villages de la Surselva, on salue tout le monde, même les inconnus. Dites *bien di* dans la journée, *buna sera* dès la fin de l'après-midi, et prenez congé avec *sin seveser* ou *adia*.
 
-      Aux amis, à la famille et aux enfants, on dit *ti*, et *tgau* sert à l'arrivée comme au départ. Aux autres adultes, on dit *Vus*, avec une majuscule. *Signur* ou *dunna* précède le nom de famille.
+      Aux amis, à la famille et aux enfants, on dit *ti*, et *tgau* sert à l'arrivée comme au départ. Aux autres adultes, on dit *Vus*, avec une majuscule, tant que personne n'a proposé le tutoiement. *Signur* ou *dunna* précède le nom de famille.
   examples:
     - rm: Tgau, Nina! Eis ti era cheu?
       meanings:

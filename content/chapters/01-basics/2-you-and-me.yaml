@@ -142,7 +142,7 @@ words:
       en: Nina and Sara? They're good friends.
       de: Nina und Sara? Sie sind gute Freundinnen.
       it: Nina e Sara? Loro sono buone amiche.
-      fr: Nina et Sara ? Elles sont bonnes amies.
+      fr: Nina et Sara ? Elles sont de bonnes amies.
   - id: esser
     headword: esser
     pos: verb
@@ -306,6 +306,7 @@ words:
       masculinePlural: cuntents
       femininePlural: cuntentas
       predicative: cuntents
+      variant: [cuntenza, cuntenzas]
     meanings: { en: [happy, satisfied], de: [zufrieden, froh], it: [contento, soddisfatto], fr: [content, satisfait] }
     hint:
       en: pleased with how things are
@@ -319,6 +320,11 @@ words:
       de: Du bist hier, und ich bin froh!
       it: Tu sei qui e io sono contenta!
       fr: Tu es là, et je suis contente !
+    irregularNote:
+      en: A man says *jeu sun cuntents*. A woman says *cuntenta* or *cuntenza*; both are common.
+      de: Ein Mann sagt *jeu sun cuntents*. Eine Frau sagt *cuntenta* oder *cuntenza*; beides ist üblich.
+      it: 'Un uomo dice *jeu sun cuntents*. Una donna dice *cuntenta* o *cuntenza*: sono comuni entrambe le forme.'
+      fr: 'Un homme dit *jeu sun cuntents*. Une femme dit *cuntenta* ou *cuntenza* : les deux formes sont courantes.'
   - id: staunchel
     headword: staunchel
     pos: adjective

@@ -48,10 +48,16 @@ words:
     phrases:
       - rm: jeu hai num
         meanings:
-          en: my name is
+          en: I'm called, my name is
           de: ich heisse
           it: mi chiamo
           fr: je m'appelle
+      - rm: miu num ei
+        meanings:
+          en: my name is
+          de: mein Name ist
+          it: il mio nome è
+          fr: mon nom est
       - rm: Co has ti num?
         meanings:
           en: What's your name?
@@ -64,6 +70,8 @@ words:
           de: Wie heissen Sie?
           it: Come si chiama?
           fr: Comment vous appelez-vous ?
+    evidence:
+      meaning: The learner's dictionary glosses "haver num" as "be called", and the corpus has it with names in the third person only. "Miu num ei" is in the corpus.
   - id: il
     headword: il
     pos: article
@@ -260,7 +268,7 @@ words:
   - id: en
     headword: en
     pos: preposition
-    pronunciation: en
+    pronunciation: ɛn
     forms:
       fused:
         el: [en, il]
@@ -276,6 +284,11 @@ words:
       de: Wir wohnen in einem neuen Haus.
       it: Abitiamo in una casa nuova.
       fr: Nous habitons dans une maison neuve.
+    irregularNote:
+      en: '*En* often merges with the article: *el vitg*, *ella casa*. These forms only look like the pronouns “he” and “she”.'
+      de: '*En* verschmilzt oft mit dem Artikel: *el vitg*, *ella casa*. Diese Formen sehen nur so aus wie die Pronomen «er» und «sie».'
+      it: "*En* si fonde spesso con l'articolo, come in «nel» e «nella»: *el vitg*, *ella casa*. Non confondere queste forme con i pronomi."
+      fr: "*En* se contracte souvent avec l'article : *el vitg*, *ella casa*. Ne confondez pas ces formes avec les pronoms « il » et « elle »."
     phrases:
       - rm: el vitg
         meanings:

@@ -88,6 +88,11 @@ words:
       de: Danke, es geht sehr gut.
       it: Grazie, va molto bene.
       fr: Merci, ça va très bien.
+    irregularNote:
+      en: 'The verb form “is” is also *ei*. Before it, the pronoun becomes *igl*: *igl ei*, “it is”.'
+      de: 'Auch die Verbform «ist» lautet *ei*. Vor ihr wird das Pronomen zu *igl*: *igl ei*, «es ist».'
+      it: 'Anche la forma verbale «è» si dice *ei*. Davanti a questa il pronome diventa *igl*: *igl ei*.'
+      fr: "La forme verbale « est » se dit aussi *ei*. Devant elle, le pronom devient *igl* : *igl ei*, « il est, c'est »."
     phrases:
       - rm: igl ei
         meanings:
@@ -248,6 +253,11 @@ words:
       de: In Vrin sprechen die Kinder Romanisch.
       it: A Vrin i bambini parlano romancio.
       fr: À Vrin, les enfants parlent romanche.
+    irregularNote:
+      en: 'The language is *il romontsch*. The word is also an adjective: *in vitg romontsch*, *ina dunna romontscha*.'
+      de: 'Die Sprache heisst *il romontsch*. Das Wort ist auch ein Adjektiv: *in vitg romontsch*, *ina dunna romontscha*.'
+      it: 'La lingua è *il romontsch*. La parola è anche un aggettivo: *in vitg romontsch*, *ina dunna romontscha*.'
+      fr: 'La langue se dit *il romontsch*. Le mot est aussi un adjectif : *in vitg romontsch*, *ina dunna romontscha*.'
     phrases:
       - rm: per romontsch
         meanings:
@@ -271,6 +281,11 @@ words:
       de: Paul ist aus Basel und spricht Deutsch.
       it: Paul è di Basilea e parla tedesco.
       fr: Paul est de Bâle et parle allemand.
+    irregularNote:
+      en: 'The language is *il tudestg*. The word is also an adjective: *in num tudestg*, *ina dunna tudestga*.'
+      de: 'Die Sprache heisst *il tudestg*. Das Wort ist auch ein Adjektiv: *in num tudestg*, *ina dunna tudestga*.'
+      it: 'La lingua è *il tudestg*. La parola è anche un aggettivo: *in num tudestg*, *ina dunna tudestga*.'
+      fr: 'La langue se dit *il tudestg*. Le mot est aussi un adjectif : *in num tudestg*, *ina dunna tudestga*.'
     phrases:
       - rm: per tudestg
         meanings:

@@ -99,7 +99,7 @@ words:
     meanings: { en: [without], de: [ohne], it: [senza], fr: [sans] }
     sentence: Senza caffè va ei buc!
     sentenceMeanings:
-      en: There's no managing without coffee!
+      en: Nothing works without coffee!
       de: Ohne Kaffee geht es nicht!
       it: Senza caffè non si va avanti!
       fr: Sans café, ça ne va pas !
@@ -157,7 +157,7 @@ words:
   - id: bugen
     headword: bugen
     pos: adverb
-    pronunciation: buˈdʑen
+    pronunciation: buˈdʑɛn
     meanings: { en: [gladly, willingly], de: [gern], it: [volentieri], fr: [volontiers] }
     sentence: In caffè cun tei? Gie, bugen!
     sentenceMeanings:
@@ -268,12 +268,12 @@ words:
     pos: adverb
     pronunciation: awŋk
     meanings: { en: [still, yet], de: [noch], it: [ancora], fr: [encore] }
-    sentence: Has ti aunc caffè, ni vul ti te?
+    sentence: Tgau, Rita! Stas ti aunc a Trun?
     sentenceMeanings:
-      en: Have you still got coffee, or do you want tea?
-      de: Hast du noch Kaffee, oder willst du Tee?
-      it: Hai ancora del caffè, o vuoi del tè?
-      fr: Tu as encore du café, ou tu veux du thé ?
+      en: Hi, Rita! Do you still live in Trun?
+      de: Hallo, Rita! Wohnst du noch in Trun?
+      it: Ciao, Rita! Abiti ancora a Trun?
+      fr: Salut, Rita ! Tu habites encore à Trun ?
     phrases:
       - rm: aunc buc
         meanings:
@@ -326,7 +326,7 @@ words:
       conditional: [custass, custasses, custass, custassen, custasses, custassen]
       subjunctive: [cuosti, cuosties, cuosti, custeien, custeies, cuostien]
       participle: [custau, custaus, custada, custai, custadas]
-      imperative: [cuosta, custei]
+      imperative: [null, null]
       gerund: custond
     meanings: { en: [to cost], de: [kosten], it: [costare], fr: [coûter] }
     sentence: Perstgisei, con cuosta in caffè?
@@ -414,13 +414,13 @@ note:
 
       Erwachsene Romanischsprachige können auch Deutsch und wechseln bei Fremden oft die Sprache. Das ist freundlich gemeint. Sag, dass du lernst, und bleib beim Romanischen.
     it: |-
-      In Surselva il caffè si prende nella *ustria*, che è insieme bar, ristorante e ritrovo del paese. Si ordina e si paga al tavolo. Il servizio è compreso, come in tutta la Svizzera, ma di solito si arrotonda.
+      In Surselva il caffè si prende all'*ustria*, che è insieme bar, ristorante e ritrovo del paese. Si ordina e si paga al tavolo. Il servizio è compreso, come in tutta la Svizzera, ma di solito si arrotonda.
 
       Gli adulti di lingua romancia parlano anche tedesco e spesso lo usano con i forestieri. È una gentilezza. Di' che stai imparando e continua in romancio.
     fr: |-
       En Surselva, le café se prend dans une *ustria*, à la fois bistrot, restaurant et lieu de rencontre du village. On commande et on paie à table. Le service est compris, comme partout en Suisse, mais on arrondit volontiers.
 
-      Les adultes romanches parlent aussi l'allemand et y passent souvent avec un inconnu. C'est par gentillesse. Dites que vous apprenez, et continuez en romanche.
+      Les adultes de langue romanche parlent aussi l'allemand et y passent souvent avec un inconnu. C'est par gentillesse. Dites que vous apprenez, et continuez en romanche.
   examples:
     - rm: Jeu less in caffè, per plascher.
       meanings:

@@ -56,12 +56,12 @@ words:
     pos: numeral
     pronunciation: sis
     meanings: { en: [six], de: [sechs], it: [sei], fr: [six] }
-    sentence: Treis e treis, quei fa sis francs.
+    sentence: In caffè cuosta treis francs, dus cuostan sis.
     sentenceMeanings:
-      en: Three and three, that makes six francs.
-      de: Drei und drei, das macht sechs Franken.
-      it: Tre più tre, fanno sei franchi.
-      fr: Trois et trois, ça fait six francs.
+      en: One coffee costs three francs, two cost six.
+      de: Ein Kaffee kostet drei Franken, zwei kosten sechs.
+      it: Un caffè costa tre franchi, due ne costano sei.
+      fr: Un café coûte trois francs, deux en coûtent six.
   - id: siat
     headword: siat
     pos: numeral
@@ -105,7 +105,7 @@ words:
     pos: numeral
     pronunciation: diəʃ
     meanings: { en: [ten], de: [zehn], it: [dieci], fr: [dix] }
-    sentence: Cheu has diesch francs, tschun per mintga affon.
+    sentence: Cheu has ti diesch francs, tschun per mintga affon.
     sentenceMeanings:
       en: Here are ten francs, five for each child.
       de: Hier hast du zehn Franken, fünf für jedes Kind.
@@ -167,10 +167,10 @@ words:
       it: Abitiamo nella casa numero sette.
       fr: Nous habitons la maison numéro sept.
     irregularNote:
-      en: The feminine *la numera* means the same and is usual for telephone numbers.
-      de: Das weibliche *la numera* bedeutet dasselbe und ist bei Telefonnummern üblich.
-      it: Il femminile *la numera* ha lo stesso significato ed è comune per i numeri di telefono.
-      fr: Le féminin *la numera* a le même sens et s'emploie couramment pour les numéros de téléphone.
+      en: 'The feminine *la numera* means the same and is just as common, especially for a phone, house or room: *la numera dalla casa*.'
+      de: 'Das weibliche *la numera* bedeutet dasselbe und ist ebenso häufig, besonders bei Telefon, Haus oder Zimmer: *la numera dalla casa*.'
+      it: 'Il femminile *la numera* ha lo stesso significato ed è altrettanto comune, specie per telefoni, case e camere: *la numera dalla casa*.'
+      fr: 'Le féminin *la numera* a le même sens et est tout aussi courant, surtout pour un téléphone, une maison ou une chambre : *la numera dalla casa*.'
     phrases:
       - rm: numera da telefon
         meanings:

@@ -294,19 +294,19 @@ note:
     en: |-
       In Sursilvan you “have” your years: give your age with *haver*, the number and *onns*.
 
-      Compound numbers are written as one word, tens first. Before *in*, the ten drops its final *-a*. In the twenties, *vegn* turns into *ventg-* or *ventga-*. Before *tschien* and *melli*, two and three have the special forms *dua-* and *trei-*.
+      Compound numbers are written as one word, tens first. Before *in* and *otg*, the ten drops its final *-a*. In the twenties, *vegn* turns into *ventg-* or *ventga-*. Before *tschien* and *melli*, two and three have the special forms *dua-* and *trei-*.
     de: |-
       Auf Surselvisch «hast» du deine Jahre: Das Alter gibst du mit *haver*, der Zahl und *onns* an.
 
-      Zusammengesetzte Zahlen sind ein Wort, und anders als im Deutschen kommt der Zehner zuerst. Vor *in* verliert er sein *-a*. Aus *vegn* wird *ventg-* oder *ventga-*. Vor *tschien* und *melli* haben zwei und drei die Sonderformen *dua-* und *trei-*.
+      Zusammengesetzte Zahlen sind ein Wort, und anders als im Deutschen kommt der Zehner zuerst. Vor *in* und *otg* verliert er sein *-a*. Aus *vegn* wird *ventg-* oder *ventga-*. Vor *tschien* und *melli* haben zwei und drei die Sonderformen *dua-* und *trei-*.
     it: |-
       Come in italiano, gli anni si «hanno»: dici l'età con *haver*, il numero e *onns*.
 
-      I numeri composti si scrivono in una parola, con la decina all'inizio. Davanti a *in* la decina perde la *-a*, come in «trentuno». *Vegn* diventa *ventg-* o *ventga-*. Davanti a *tschien* e *melli*, due e tre hanno le forme speciali *dua-* e *trei-*.
+      I numeri composti si scrivono in una parola, con la decina all'inizio. Davanti a *in* e *otg* la decina perde la *-a*, come in «trentuno» e «trentotto». *Vegn* diventa *ventg-* o *ventga-*. Davanti a *tschien* e *melli*, due e tre hanno le forme speciali *dua-* e *trei-*.
     fr: |-
       Comme en français, on « a » son âge : employez *haver*, le nombre et *onns*.
 
-      Les nombres composés s'écrivent en un mot, la dizaine en premier. Devant *in*, la dizaine perd son *-a*. *Vegn* devient *ventg-* ou *ventga-*. Devant *tschien* et *melli*, deux et trois prennent les formes particulières *dua-* et *trei-*.
+      Les nombres composés s'écrivent en un mot, la dizaine en premier. Devant *in* et *otg*, la dizaine perd son *-a*. *Vegn* devient *ventg-* ou *ventga-*. Devant *tschien* et *melli*, deux et trois prennent les formes particulières *dua-* et *trei-*.
   table:
     header:
       - en: Number

@@ -60,12 +60,17 @@ words:
       feminine: quarta
       femininePlural: quartas
     meanings: { en: [quarter, fourth], de: [Viertel, vierter], it: [quarto], fr: [quart, quatrième] }
-    sentence: Igl ei in quart avon las otg.
+    sentence: Quendisch minutas ein in quart d'ura.
     sentenceMeanings:
-      en: It's a quarter to eight.
-      de: Es ist Viertel vor acht.
-      it: Sono le otto meno un quarto.
-      fr: Il est huit heures moins le quart.
+      en: Fifteen minutes is a quarter of an hour.
+      de: Fünfzehn Minuten sind eine Viertelstunde.
+      it: Quindici minuti sono un quarto d'ora.
+      fr: Quinze minutes font un quart d'heure.
+    irregularNote:
+      en: 'Before a noun it means “fourth”: *il quart di*, *la quarta notg*.'
+      de: 'Vor einem Nomen heisst es «vierter»: *il quart di*, *la quarta notg*.'
+      it: 'Come in italiano, è anche un ordinale: *il quart di*, *la quarta notg*.'
+      fr: 'Devant un nom, il signifie « quatrième » : *il quart di*, *la quarta notg*.'
     phrases:
       - rm: in quart d'ura
         meanings:
@@ -88,12 +93,12 @@ words:
       de: vor einem Nomen oder bei der Uhrzeit
       it: davanti a un nome o per dire l'ora
       fr: devant un nom ou pour dire l'heure
-    sentence: Ella stat in miez onn a Genevra.
+    sentence: Jeu less in miez liter latg.
     sentenceMeanings:
-      en: She's staying in Geneva for half a year.
-      de: Sie bleibt ein halbes Jahr in Genf.
-      it: Resta mezzo anno a Ginevra.
-      fr: Elle reste une demi-année à Genève.
+      en: I'd like half a litre of milk.
+      de: Ich möchte einen halben Liter Milch.
+      it: Vorrei mezzo litro di latte.
+      fr: Je voudrais un demi-litre de lait.
     irregularNote:
       en: 'The feminine is *mesa*: *las duas e mesa*, “half past two”.'
       de: 'Die weibliche Form lautet *mesa*: *las duas e mesa*, «halb drei».'
@@ -145,7 +150,7 @@ words:
     pos: noun
     gender: m
     plural: temps
-    pronunciation: temps
+    pronunciation: tɛmps
     meanings: { en: [time], de: [Zeit], it: [tempo], fr: [temps] }
     hint:
       en: what a clock measures
@@ -357,19 +362,19 @@ note:
     fr: Quelle heure est-il ?
   body:
     en: |-
-      Start with *igl ei*, then *las* and the hour: *igl ei las treis*. Hours are feminine, so two o'clock is *las duas*, and one o'clock is *l'ina*. For half past, add *e mesa*. Minutes to the hour take *avon*; for a quarter to, you can also add *meins in quart*.
+      Start with *igl ei*, then *las* and the hour: *igl ei las treis*. Hours are feminine, so two o'clock is *las duas*, and one o'clock is *l'ina*. For half past, add *e mesa*. With minutes, “past” is *suenter* and “to” is *avon*; for a quarter to, you can also add *meins in quart*.
 
       To say when something happens, use *dallas*: *dallas otg*, “at eight”. You will also meet *allas otg*.
     de: |-
-      Beginne mit *igl ei*, dann folgen *las* und die Stunde: *igl ei las treis*. Zwei Uhr heisst *las duas*, ein Uhr *l'ina*. «Vor» ist *avon*; für «Viertel vor» kannst du auch *meins in quart* anhängen. Achtung: *e mesa* zählt eine halbe Stunde dazu, *las otg e mesa* ist also halb neun.
+      Beginne mit *igl ei*, dann folgen *las* und die Stunde: *igl ei las treis*. Zwei Uhr heisst *las duas*, ein Uhr *l'ina*. «Nach» ist *suenter*, «vor» ist *avon*; für «Viertel vor» kannst du auch *meins in quart* anhängen. Achtung: *e mesa* zählt eine halbe Stunde dazu, *las otg e mesa* ist also halb neun.
 
       Wann etwas geschieht, sagst du mit *dallas*: *dallas otg*, «um acht». Auch *allas otg* kommt vor.
     it: |-
-      Comincia con *igl ei*, sempre al singolare, poi *las* e l'ora: *igl ei las treis*. Le due sono *las duas*, l'una è *l'ina*. Per la mezza aggiungi *e mesa*. I minuti che mancano si dicono con *avon*; «meno un quarto» è *meins in quart*.
+      Comincia con *igl ei*, sempre al singolare, poi *las* e l'ora: *igl ei las treis*. Le due sono *las duas*, l'una è *l'ina*. Per la mezza aggiungi *e mesa*. I minuti dopo l'ora si dicono con *suenter*, quelli che mancano con *avon*; «meno un quarto» si dice anche *meins in quart*.
 
       Attenzione a *dallas*: *dallas otg* di solito significa «alle otto». Incontrerai anche *allas otg*.
     fr: |-
-      Commencez par *igl ei*, puis *las* et le nombre, sans le mot « heures » : *igl ei las treis*. Deux heures se dit *las duas*, une heure *l'ina*. Pour la demie, ajoutez *e mesa*. Les minutes avant l'heure se disent avec *avon* ; « moins le quart » se dit *meins in quart*.
+      Commencez par *igl ei*, puis *las* et le nombre, sans le mot « heures » : *igl ei las treis*. Deux heures se dit *las duas*, une heure *l'ina*. Pour la demie, ajoutez *e mesa*. Pour les minutes, employez *suenter* après l'heure et *avon* avant ; « moins le quart » se dit aussi *meins in quart*.
 
       Pour situer un événement, employez *dallas* : *dallas otg*, « à huit heures ». Vous rencontrerez aussi *allas otg*.
   table:
@@ -385,6 +390,11 @@ note:
           it: '8.00'
           fr: 8 h
         - las otg
+      - - en: '8.10'
+          de: '8.10'
+          it: '8.10'
+          fr: 8 h 10
+        - diesch minutas suenter las otg
       - - en: '8.30'
           de: '8.30'
           it: '8.30'
@@ -399,7 +409,7 @@ note:
           de: '8.55'
           it: '8.55'
           fr: 8 h 55
-        - tschun avon las nov
+        - tschun minutas avon las nov
   examples:
     - rm: Jeu vegnel dallas duas e mesa.
       meanings:

@@ -144,6 +144,11 @@ words:
       de: Heute ist Samstag, und morgen ist Sonntag.
       it: Oggi è sabato e domani è domenica.
       fr: Aujourd'hui c'est samedi, et demain c'est dimanche.
+    irregularNote:
+      en: 'On its own, *damaun* is “tomorrow”. With an article it is a feminine noun: *la damaun*, “the morning”.'
+      de: 'Allein heisst *damaun* «morgen». Mit Artikel ist es ein weibliches Nomen: *la damaun*, «der Morgen».'
+      it: "Da solo, *damaun* è «domani». Con l'articolo è un nome femminile: *la damaun*, «la mattina»."
+      fr: "Seul, *damaun* signifie « demain ». Avec un article, c'est un nom féminin : *la damaun*, « le matin »."
     phrases:
       - rm: la damaun
         meanings:
@@ -254,7 +259,7 @@ words:
           en: still, even now
           de: immer noch
           it: ancora, tuttora
-          fr: encore et toujours
+          fr: toujours, encore maintenant
   - id: mai
     headword: mai
     pos: adverb

@@ -18,6 +18,18 @@ words:
       de: Vier Wochen, das ist fast ein Monat.
       it: Quattro settimane sono quasi un mese.
       fr: Quatre semaines, c'est presque un mois.
+    irregularNote:
+      en: 'The noun is the same in the plural: *in meins*, *dus meins*. As an adverb, *meins* is “less”, the opposite of *pli*.'
+      de: 'Das Nomen bleibt im Plural gleich: *in meins*, *dus meins*. Als Adverb heisst *meins* «weniger», das Gegenteil von *pli*.'
+      it: 'Il nome resta uguale al plurale: *in meins*, *dus meins*. Come avverbio, *meins* è «meno», il contrario di *pli*.'
+      fr: 'Le nom ne change pas au pluriel : *in meins*, *dus meins*. Comme adverbe, *meins* signifie « moins », le contraire de *pli*.'
+    phrases:
+      - rm: pli ni meins
+        meanings:
+          en: more or less
+          de: mehr oder weniger
+          it: più o meno
+          fr: plus ou moins
   - id: schaner
     headword: schaner
     pos: noun
@@ -74,7 +86,7 @@ words:
     meanings: { en: [May], de: [Mai], it: [maggio], fr: [mai] }
     sentence: Vegn igl affon igl avrel ni il matg?
     sentenceMeanings:
-      en: Is the child due in April or in May?
+      en: Is the baby due in April or in May?
       de: Kommt das Kind im April oder im Mai?
       it: Il bambino arriva in aprile o in maggio?
       fr: L'enfant arrive en avril ou en mai ?
@@ -118,7 +130,7 @@ words:
     headword: settember
     pos: noun
     gender: m
-    pronunciation: səˈtembər
+    pronunciation: səˈtɛmbər
     meanings: { en: [September], de: [September], it: [settembre], fr: [septembre] }
     sentence: Il settember vegnan las vaccas a casa.
     sentenceMeanings:
@@ -142,19 +154,19 @@ words:
     headword: november
     pos: noun
     gender: m
-    pronunciation: nɔˈvembər
+    pronunciation: nɔˈvɛmbər
     meanings: { en: [November], de: [November], it: [novembre], fr: [novembre] }
-    sentence: Il november vegn ei baul notg.
+    sentence: Ei vegn baul stgir il november.
     sentenceMeanings:
       en: In November it gets dark early.
-      de: Im November wird es früh Nacht.
-      it: In novembre fa notte presto.
+      de: Im November wird es früh dunkel.
+      it: In novembre fa buio presto.
       fr: En novembre, la nuit tombe tôt.
   - id: december
     headword: december
     pos: noun
     gender: m
-    pronunciation: dəˈtsembər
+    pronunciation: dəˈtsɛmbər
     meanings: { en: [December], de: [Dezember], it: [dicembre], fr: [décembre] }
     sentence: Ils trentin da december fagein nus fiasta tochen mesanotg.
     sentenceMeanings:
