@@ -1,32 +1,17 @@
-import path from 'node:path';
-
 import { checkCourse, listScopes } from './checks/checkCourse.mjs';
 import { checkTextFile } from './checks/checkTextFile.mjs';
 import { printCheckSummary, printFaults } from './cli/printCheckReport.mjs';
 import {
   ArgumentError,
   CONTENT_OPTION,
+  openReference,
   REFERENCE_OPTION,
   resolveExistingPath,
   runCommand,
 } from './cli/runCommand.mjs';
-import { formatPath } from './files.mjs';
+import { formatPath, listTextFiles, readTextFile } from './files.mjs';
 import { recordFingerprints } from './fingerprints/fingerprintStore.mjs';
 import { loadContent } from './load/loadContent.mjs';
-import { loadReference } from './reference/loadReference.mjs';
-import { findHunspellPath } from './spelling/loadSpellChecker.mjs';
-import { COURSE_IDIOM } from './syllabus.mjs';
-import { readCorpusDirectory } from './usage/loadCorpus.mjs';
-
-function openReference(directory) {
-  if (!findHunspellPath(directory, COURSE_IDIOM)) {
-    throw new ArgumentError(
-      `--reference ${directory}: rm-sursilv.aff and rm-sursilv.dic are neither in this ` +
-        'directory nor in its open/hunspell/. docs/content.md says where to download them.',
-    );
-  }
-  return loadReference(path.resolve(directory));
-}
 
 function validateScopes(scopes, content) {
   const knownScopes = listScopes(content);
@@ -37,11 +22,11 @@ function validateScopes(scopes, content) {
 }
 
 function readExtraCorpus(directory) {
-  const lines = readCorpusDirectory(resolveExistingPath('corpus', directory));
-  if (lines.length === 0) {
+  const filePaths = listTextFiles(resolveExistingPath('corpus', directory));
+  if (filePaths.length === 0) {
     throw new ArgumentError(`--corpus ${directory}: the directory has no .txt files`);
   }
-  return lines;
+  return filePaths.flatMap((filePath) => readTextFile(filePath).split('\n'));
 }
 
 async function runCheck(options) {

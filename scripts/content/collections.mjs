@@ -1,14 +1,31 @@
+/** Appends `value` to the list under `key` in the Map `groups`. */
+export function appendToGroup(groups, key, value) {
+  const group = groups.get(key);
+  if (group) {
+    group.push(value);
+  } else {
+    groups.set(key, [value]);
+  }
+}
+
 /** Returns a Map from `getKey(value)` to the values with that key, in insertion order. */
 export function groupBy(values, getKey) {
   const groups = new Map();
   for (const value of values) {
-    const key = getKey(value);
-    if (!groups.has(key)) {
-      groups.set(key, []);
-    }
-    groups.get(key).push(value);
+    appendToGroup(groups, getKey(value), value);
   }
   return groups;
+}
+
+/** Returns `computeValue` with a cache. It must take one argument, compared by identity. */
+export function memoize(computeValue) {
+  const cache = new Map();
+  return (key) => {
+    if (!cache.has(key)) {
+      cache.set(key, computeValue(key));
+    }
+    return cache.get(key);
+  };
 }
 
 /** Returns `[value, count]` pairs, most frequent first. */

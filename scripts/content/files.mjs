@@ -1,4 +1,11 @@
-import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import {
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  renameSync,
+  writeFileSync,
+} from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
@@ -9,6 +16,14 @@ export function readTextFile(filePath) {
   return readFileSync(filePath, 'utf8')
     .replace(/^\ufeff/, '')
     .replace(/\r\n?/g, '\n');
+}
+
+/** Lists the paths of the .txt files in `directory` and its subdirectories, in name order. */
+export function listTextFiles(directory) {
+  return readdirSync(directory, { recursive: true })
+    .filter((name) => name.toLowerCase().endsWith('.txt'))
+    .sort()
+    .map((name) => path.join(directory, name));
 }
 
 /** Atomically writes `text` unless the file already holds it. Returns whether it wrote. */

@@ -3,7 +3,7 @@
 
 import { isAffix, normalizeText, splitMarkup, splitWords } from '../../src/course/text.js';
 import { listWordForms } from '../../src/course/wordForms.js';
-import { visitStrings } from './collections.mjs';
+import { memoize, visitStrings } from './collections.mjs';
 import { COURSE_IDIOM } from './syllabus.mjs';
 
 const WRITTEN_WORD_PATTERN = /-?\p{L}[\p{L}\p{M}'-]*/gu;
@@ -93,19 +93,10 @@ export function visitShippedStrings(value, visit) {
   visitStrings({ ...value, evidence: undefined }, visit);
 }
 
-const passagesByItem = new WeakMap();
-
 /** Lists all the Romansh in `item`. Memoized, since most checks need it. */
-export function listPassages(item) {
-  if (!passagesByItem.has(item)) {
-    const passages = [...listFieldPassages(item), ...listMarkupPassages(item)];
-    passagesByItem.set(
-      item,
-      passages.filter((passage) => passage.text !== ''),
-    );
-  }
-  return passagesByItem.get(item);
-}
+export const listPassages = memoize((item) =>
+  [...listFieldPassages(item), ...listMarkupPassages(item)].filter(({ text }) => text !== ''),
+);
 
 /** Lists the words of `text` as written, without affixes: "L'aua" is one written word. */
 export function listWrittenWords(text) {
@@ -113,11 +104,11 @@ export function listWrittenWords(text) {
 }
 
 /** Lists the tokens of `text`, without affixes. A cited elided form ("ch'") is one token. */
-export function listTokens(text) {
-  return listWrittenWords(text).flatMap((word) =>
+export const listTokens = memoize((text) =>
+  listWrittenWords(text).flatMap((word) =>
     splitWords(word).map((token) => (word[token.end] === "'" ? `${token.text}'` : token.text)),
-  );
-}
+  ),
+);
 
 /** Lists the tokens of `text` as case-insensitive lookup keys. */
 export function listTokenKeys(text) {

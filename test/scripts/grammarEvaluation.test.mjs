@@ -10,8 +10,14 @@ function createCorpus(sentence) {
   return Array.from({ length: 20 }, (_, index) => `${sentence} (${index})`);
 }
 
+function evaluateCorpora(linesByName, words = []) {
+  const corpora = new Map(Object.entries(linesByName));
+  const reference = { corpora, corpusLines: [...corpora.values()].flat() };
+  return evaluateGrammar({ words, names: {}, reference });
+}
+
 function evaluateSentence(sentence, words = []) {
-  return evaluateGrammar({ words, names: {}, reference: { corpusLines: createCorpus(sentence) } });
+  return evaluateCorpora({ 'sample.txt': createCorpus(sentence) }, words);
 }
 
 test('every corpus line belongs to exactly one split', () => {
@@ -42,5 +48,14 @@ test('a fault in an untouched sentence counts as a false alarm', () => {
 });
 
 test('a reference without a corpus has no evaluation', () => {
-  assert.equal(evaluateGrammar({ words: [], names: {}, reference: { corpusLines: null } }), null);
+  assert.equal(evaluateCorpora({}), null);
+});
+
+test('each corpus has its own false alarm rate', () => {
+  const { falseAlarmsByCorpus } = evaluateCorpora({
+    'edited.txt': createCorpus('Jeu sun cheu.'),
+    'unedited.txt': createCorpus('Jeu ein cheu.'),
+  });
+  assert.equal(falseAlarmsByCorpus['edited.txt'].rate, 0);
+  assert.equal(falseAlarmsByCorpus['unedited.txt'].rate, 1);
 });

@@ -20,8 +20,8 @@ test('spellings exclude affix flags', () => {
 });
 
 test('a missing file loads as null', () => {
-  const { headwords, consultGlosses, corpusLines } = createDictionaryReference('open/hunspell');
-  assert.deepEqual([headwords, consultGlosses, corpusLines], [null, null, null]);
+  const { headwords, consultGlosses } = createDictionaryReference('open/hunspell');
+  assert.deepEqual([headwords, consultGlosses], [null, null]);
 });
 
 test('Hunspell files are also found at the top level of the directory', () => {

@@ -1,18 +1,26 @@
 import { groupBy } from '../collections.mjs';
+import { isInHunspell } from '../dictionary/attestation.mjs';
 import { listTokens, listWrittenWords } from '../passages.mjs';
-import { findHunspellPath, loadSpellChecker } from '../spelling/loadSpellChecker.mjs';
+import { loadSpellChecker } from '../spelling/loadSpellChecker.mjs';
 import { SURSILVAN_BY_RUMANTSCH_GRISCHUN } from '../spelling/rumantschGrischun.mjs';
 import { COURSE_IDIOM } from '../syllabus.mjs';
 
-function checkHunspell({ text, idiom }, isSpelledCorrectly, lexicon) {
-  // Hunspell lists only the commonest elisions. Part 1 confirms the others ("mes'" for "mesa").
-  const isStoredElision = (token) =>
-    lexicon.findForms(token).length > 0 && isSpelledCorrectly(token.replace(/'$/, 'a'));
+function restoreElidedVowels(text) {
+  return text.replaceAll("'", 'a ').trimEnd();
+}
+
+function checkHunspell({ text, idiom }, { isSpelledCorrectly, lexicon, reference }) {
+  // Hunspell lists only the commonest elisions. Another ("mes'" for "mesa") must be attested, or be
+  // a stored form, which part 1 has confirmed.
+  const isKnownElision = (token) =>
+    token.endsWith("'") &&
+    isSpelledCorrectly(restoreElidedVowels(token)) &&
+    (lexicon.findForms(token).length > 0 || isInHunspell(token, reference));
   return listWrittenWords(text)
     .filter((word) => !isSpelledCorrectly(word))
     .flatMap(listTokens)
     .filter(
-      (token) => !lexicon.isName(token) && !isSpelledCorrectly(token) && !isStoredElision(token),
+      (token) => !lexicon.isName(token) && !isSpelledCorrectly(token) && !isKnownElision(token),
     )
     .map((token) => ({
       rule: 'spelling',
@@ -36,25 +44,25 @@ function checkRumantschGrischun({ text }, lexicon) {
  * Part 2. Loads the dictionaries that `passages` need and returns
  * `checkSpelling(passage) => [{ rule, text, cause }]`.
  */
-export async function createSpellingCheck({ passages, lexicon, referenceDirectory }) {
+export async function createSpellingCheck({ passages, lexicon, reference }) {
   const spellCheckers = new Map();
   for (const [idiom, idiomPassages] of groupBy(passages, (passage) => passage.idiom)) {
-    const hunspellPath = findHunspellPath(referenceDirectory, idiom);
-    const texts = idiom === COURSE_IDIOM ? undefined : idiomPassages.map(({ text }) => text);
-    spellCheckers.set(idiom, hunspellPath && (await loadSpellChecker(hunspellPath, texts)));
+    const files = reference.getHunspellFiles(idiom);
+    const texts = idiomPassages.flatMap(({ text }) => [text, restoreElidedVowels(text)]);
+    spellCheckers.set(idiom, files && (await loadSpellChecker(files, texts)));
   }
 
   return function checkSpelling(passage) {
     const isSpelledCorrectly = spellCheckers.get(passage.idiom);
     if (!isSpelledCorrectly) {
-      const cause = `the ${passage.idiom} Hunspell files are missing from ${referenceDirectory}`;
+      const cause = `the ${passage.idiom} Hunspell files are missing from ${reference.directory}`;
       return [{ rule: 'spelling', cause }];
     }
     if (lexicon.citesLetters(passage)) {
       return [];
     }
     return [
-      ...checkHunspell(passage, isSpelledCorrectly, lexicon),
+      ...checkHunspell(passage, { isSpelledCorrectly, lexicon, reference }),
       ...(passage.idiom === COURSE_IDIOM ? checkRumantschGrischun(passage, lexicon) : []),
     ];
   };

@@ -1,10 +1,10 @@
 import { normalizeText } from '../../../src/course/text.js';
 import { groupBy } from '../collections.mjs';
 import { getFrequencies } from '../dictionary/attestation.mjs';
+import { countToken } from '../dictionary/corpus.mjs';
 import { createFault } from '../faults.mjs';
 import { listPassages, listTokens } from '../passages.mjs';
 import { COURSE_IDIOM } from '../syllabus.mjs';
-import { countTokens } from '../usage/loadCorpus.mjs';
 import { listSpellingVariants } from '../usage/spellingVariants.mjs';
 
 const MIN_VARIANT_RATIO = 5;
@@ -30,10 +30,9 @@ function listOccurrences(items, lexicon) {
 }
 
 function createUsageCounter(reference, extraCorpusLines) {
-  const extraCounts = countTokens(extraCorpusLines);
   return function countUsage(form) {
     const { news, corpus: referenceCorpus, schoolbooks } = getFrequencies(form, reference);
-    const corpus = referenceCorpus + (extraCounts.get(form) ?? 0);
+    const corpus = referenceCorpus + countToken(form, extraCorpusLines);
     const schoolbookLabel = reference.schoolbookFrequency ? `, schoolbooks ${schoolbooks}` : '';
     const label = `"${form}" (news ${news}, corpus ${corpus}${schoolbookLabel})`;
     return { total: news + corpus + schoolbooks, label };
@@ -78,7 +77,7 @@ function listCopiedSentences(items, corpusLines) {
 
 /** Part 4. Returns findings in the shape of faults: one for each form, at its first occurrence. */
 export function checkUsage({ items, lexicon, reference, extraCorpusLines }) {
-  const corpusLines = (reference.corpusLines ?? []).concat(extraCorpusLines);
+  const corpusLines = reference.corpusLines.concat(extraCorpusLines);
   const countUsage = createUsageCounter(reference, extraCorpusLines);
   const occurrencesByForm = groupBy(listOccurrences(items, lexicon), ({ form }) => form);
   const formFindings = [...occurrencesByForm].flatMap(([form, [{ item, keyPath }]]) => {

@@ -4,8 +4,7 @@ import { createSpellingCheck } from './checkSpelling.mjs';
 
 /** Parts 2 and 3. Returns `checkPassage(passage) => [{ rule, text, cause }]` for `passages`. */
 export async function createPassageCheck({ passages, content, lexicon, reference }) {
-  const referenceDirectory = reference.directory;
-  const checkSpelling = await createSpellingCheck({ passages, lexicon, referenceDirectory });
+  const checkSpelling = await createSpellingCheck({ passages, lexicon, reference });
   const checkGrammar = createGrammarChecker({
     words: content.words,
     names: content.names,

@@ -1,10 +1,13 @@
-/** Formats a `share` between 0 and 1, rounded down so that it never overstates a minimum. */
-export function formatPercent(share) {
-  return `${(Math.floor(share * 1000) / 10).toFixed(1)}%`;
+/**
+ * Formats a `share` between 0 and 1. Rounding down never overstates a share that has a minimum;
+ * pass `Math.ceil` as `round` for one that has a maximum.
+ */
+export function formatPercent(share, round = Math.floor) {
+  return `${(round(share * 1000) / 10).toFixed(1)}%`;
 }
 
-export function formatShare(count, total) {
-  return total === 0 ? '0 of 0' : `${formatPercent(count / total)} (${count} of ${total})`;
+export function formatShare(count, total, round) {
+  return total === 0 ? '0 of 0' : `${formatPercent(count / total, round)} (${count} of ${total})`;
 }
 
 /** Formats the first `limit` of `[value, count]` pairs. */

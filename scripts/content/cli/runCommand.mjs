@@ -3,7 +3,8 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { PROJECT_DIRECTORY } from '../files.mjs';
-import { DEFAULT_REFERENCE_DIRECTORY } from '../reference/loadReference.mjs';
+import { loadReference } from '../reference/loadReference.mjs';
+import { COURSE_IDIOM } from '../syllabus.mjs';
 
 const FAILURE_EXIT_CODE = 1;
 const USAGE_EXIT_CODE = 2;
@@ -16,7 +17,7 @@ export function createPathOption(defaultPath) {
 }
 
 export const CONTENT_OPTION = createPathOption('content');
-export const REFERENCE_OPTION = createPathOption(DEFAULT_REFERENCE_DIRECTORY);
+export const REFERENCE_OPTION = createPathOption('../shared/reference');
 
 /** Returns the absolute path of `value`, which must be an existing `type`: 'directory' or 'file'. */
 export function resolveExistingPath(optionName, value, type = 'directory') {
@@ -27,13 +28,28 @@ export function resolveExistingPath(optionName, value, type = 'directory') {
   return path.resolve(value);
 }
 
-/** Parses `options`, calls `run(values)` and sets the exit code. `run` returns whether it passed. */
-export async function runCommand({ usage, options, run }) {
+/** Loads the reference in `directory`, which must hold at least the Sursilvan Hunspell files. */
+export function openReference(directory) {
+  const reference = loadReference(path.resolve(directory));
+  if (!reference.getHunspellFiles(COURSE_IDIOM)) {
+    throw new ArgumentError(
+      `--reference ${directory}: rm-sursilv.aff and rm-sursilv.dic not found. ` +
+        'docs/content.md says where to download them.',
+    );
+  }
+  return reference;
+}
+
+/** Calls `run(values, positionals)`, which returns whether it passed, and sets the exit code. */
+export async function runCommand({ usage, options, allowPositionals = false, run }) {
   try {
-    const { values } = parseArgs({ options: { ...options, help: { type: 'boolean' } } });
+    const { values, positionals } = parseArgs({
+      options: { ...options, help: { type: 'boolean' } },
+      allowPositionals,
+    });
     if (values.help) {
       console.log(`Usage: ${usage}`);
-    } else if (!(await run(values))) {
+    } else if (!(await run(values, positionals))) {
       process.exitCode = FAILURE_EXIT_CODE;
     }
   } catch (error) {

@@ -1,4 +1,4 @@
-import { countOccurrences } from './attestation.mjs';
+import { sumFrequencies } from './attestation.mjs';
 import { findOccurrences } from './corpus.mjs';
 import { listGlosses } from './glosses.mjs';
 
@@ -60,7 +60,7 @@ export function deriveAuxiliary(infinitive, participles, reference) {
   // After "esser" the participle agrees, so the plain one is comparatively rare in such verbs.
   const [plainCount, predicativeCount] = participles
     .slice(0, 2)
-    .map((participle) => (participle ? countOccurrences([participle], reference) : 0));
+    .map((participle) => (participle ? sumFrequencies([participle], reference) : 0));
   if (esserCount > haverCount * MIN_ESSER_RATIO && predicativeCount > plainCount) {
     return createResult('esser', esserCount >= (haverCount + MIN_CERTAIN_COUNT) * MIN_ESSER_RATIO);
   }

@@ -1,9 +1,15 @@
 import { normalizeText, splitWords } from '../../../src/course/text.js';
+import { appendToGroup, memoize } from '../collections.mjs';
 
-const indexByReference = new WeakMap();
+// A corpus repeats most of its space-separated strings, so each is tokenized once.
+const splitString = memoize((text) => splitWords(normalizeText(text)).map((word) => word.text));
 
 function splitTokens(text) {
-  return splitWords(normalizeText(text)).map((word) => word.text);
+  const tokens = [];
+  for (const string of text.split(' ')) {
+    tokens.push(...splitString(string));
+  }
+  return tokens;
 }
 
 /** Unlike running text, a query may end in an elided word, which keeps its apostrophe. */
@@ -12,28 +18,34 @@ function splitQuery(query) {
   return query.endsWith("'") ? [...tokens.slice(0, -1), `${tokens.at(-1)}'`] : tokens;
 }
 
-function buildIndex(lines) {
-  const occurrencesByToken = new Map();
+/** Maps each token of `lines` to the line of each of its occurrences. */
+const getIndex = memoize((lines) => {
+  const linesByToken = new Map();
   for (const line of lines) {
-    const tokens = splitTokens(line);
-    tokens.forEach((token, index) => {
-      if (!occurrencesByToken.has(token)) {
-        occurrencesByToken.set(token, []);
-      }
-      occurrencesByToken.get(token).push({ line, tokens, index });
-    });
+    for (const token of splitTokens(line)) {
+      appendToGroup(linesByToken, token, line);
+    }
   }
-  return occurrencesByToken;
+  return linesByToken;
+});
+
+/** Counts the occurrences of one normalized `token` in `corpusLines`. */
+export function countToken(token, corpusLines) {
+  return getIndex(corpusLines).get(token)?.length ?? 0;
 }
 
 /** Lists the corpus occurrences of a word or phrase as `{ line, tokens, index }`. */
 export function findOccurrences(phrase, reference) {
-  if (!indexByReference.has(reference)) {
-    indexByReference.set(reference, buildIndex(reference.corpusLines ?? []));
-  }
   const phraseTokens = splitQuery(phrase);
-  const candidates = indexByReference.get(reference).get(phraseTokens[0]) ?? [];
-  return candidates.filter(({ tokens, index }) =>
-    phraseTokens.every((token, offset) => tokens[index + offset] === token),
-  );
+  const lines = new Set(getIndex(reference.corpusLines).get(phraseTokens[0]));
+  const occurrences = [];
+  for (const line of lines) {
+    const tokens = splitTokens(line);
+    for (const index of tokens.keys()) {
+      if (phraseTokens.every((token, offset) => tokens[index + offset] === token)) {
+        occurrences.push({ line, tokens, index });
+      }
+    }
+  }
+  return occurrences;
 }

@@ -115,7 +115,8 @@ function formatWord(text, reference) {
 
 function formatPhrase(text, reference) {
   // The news list keeps an elision joined ("l'aua"), but has no phrases with spaces.
-  const { news, corpus } = getFrequencies(text, reference);
+  const { news } = getFrequencies(text, reference);
+  const corpus = findOccurrences(text, reference).length;
   return formatField('frequency', [news > 0 && `news ${news}`, `corpus ${corpus}`], ', ');
 }
 

@@ -25,7 +25,7 @@ export function isPolysyllabic(spelling, ipa) {
   return hasHiatus || countNuclei(ipa) > 1;
 }
 
-export function devoiceFinalObstruents(ipa) {
+function devoiceFinalObstruents(ipa) {
   return ipa.replace(FINAL_OBSTRUENTS_PATTERN, (cluster) =>
     Array.from(cluster, (sign) => VOICELESS_SIGNS[sign] ?? sign).join(''),
   );

@@ -1,6 +1,9 @@
 import { listWordForms } from '../../../src/course/wordForms.js';
+import { memoize } from '../collections.mjs';
 import { getRegularDeclension } from './nominalParadigm.mjs';
 import { listRegularConjugations } from './verbParadigm.mjs';
+
+const getRegularConjugations = memoize(listRegularConjugations);
 
 /** Returns the regular spellings of `form`, or null when its slot belongs to no paradigm. */
 function listRegularSpellings(word, { slot, index }) {
@@ -8,7 +11,7 @@ function listRegularSpellings(word, { slot, index }) {
     // The regular comparative is a phrase with "pli", so a stored one is always irregular.
     return slot === 'comparative' ? [] : (getRegularDeclension(word.headword)[slot] ?? null);
   }
-  const conjugations = listRegularConjugations(word.headword);
+  const conjugations = getRegularConjugations(word.headword);
   return slot in conjugations[0] ? conjugations.map((forms) => [forms[slot]].flat()[index]) : null;
 }
 

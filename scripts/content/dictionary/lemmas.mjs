@@ -12,9 +12,7 @@ const MIN_FRAGMENT_LENGTH = 3;
 function findKeys(table, fragment) {
   const containsFragment = (row) =>
     Object.values(row).some((cell) => String(cell).toLowerCase().includes(fragment));
-  return [...(table ?? [])]
-    .filter(([, rows]) => [rows].flat().some(containsFragment))
-    .map(([key]) => key);
+  return [...(table?.keys() ?? [])].filter((key) => [table.get(key)].flat().some(containsFragment));
 }
 
 function listNominalCandidates(key, reference) {

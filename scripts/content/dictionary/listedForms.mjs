@@ -1,5 +1,5 @@
 import { normalizeText } from '../../../src/course/text.js';
-import { splitAlternatives } from '../reference/loadReference.mjs';
+import { splitAlternatives } from '../reference/parseTable.mjs';
 import { getRows } from './attestation.mjs';
 
 // The verb table is derived from Hunspell, so it does not count as a dictionary.

@@ -1,4 +1,4 @@
-import { countOccurrences, isAttested, isInHunspell, selectMostFrequent } from './attestation.mjs';
+import { sumFrequencies, isAttested, isInHunspell, selectMostFrequent } from './attestation.mjs';
 import { confirmForms } from './confirmForms.mjs';
 import { listDictionaryForms } from './listedForms.mjs';
 import { addPluralEnding, getRegularDeclension } from './nominalParadigm.mjs';
@@ -21,7 +21,7 @@ export function derivePlural(headword, reference) {
     return { plural: null, doubts: ['no plural in Hunspell'] };
   }
 
-  const isRare = countOccurrences([headword], reference) < MIN_MASS_NOUN_COUNT;
+  const isRare = sumFrequencies([headword], reference) < MIN_MASS_NOUN_COUNT;
   if (!isAttested(plural, reference) && !isRare) {
     return { plural: null, doubts: [`plural ${plural} is unattested; mass noun?`] };
   }
@@ -59,7 +59,7 @@ export function deriveAdjectiveForms(headword, reference) {
     predicative: selectForm('predicative'),
   };
   const adverb = selectForm('adverb');
-  if (adverb?.endsWith('mein') && countOccurrences([adverb], reference) >= MIN_ADVERB_COUNT) {
+  if (adverb?.endsWith('mein') && sumFrequencies([adverb], reference) >= MIN_ADVERB_COUNT) {
     candidates.adverb = adverb;
   }
 

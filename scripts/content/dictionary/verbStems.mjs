@@ -1,4 +1,4 @@
-import { splitAlternatives } from '../reference/loadReference.mjs';
+import { splitAlternatives } from '../reference/parseTable.mjs';
 import { isInHunspell, selectMostFrequent } from './attestation.mjs';
 import { getStem, joinEnding, listRegularStems, listThemeVowels } from './verbParadigm.mjs';
 

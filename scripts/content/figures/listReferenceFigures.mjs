@@ -1,14 +1,10 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
-
 import { formatShare } from '../cli/format.mjs';
 import { countOccurrences } from '../collections.mjs';
 import { compareStress, getHeadwordEvidence, getMeaningEvidence } from '../dictionary/evidence.mjs';
-import { readTextFile } from '../files.mjs';
 import { evaluateGrammar } from '../grammar/evaluateGrammar.mjs';
 import { listCorpusTokens, listFrequencyTokens, measureCoverage } from './measureCoverage.mjs';
 
-const COMMON_VOICE_PATH = 'open/corpus/common-voice.txt';
+const COVERAGE_CORPUS = 'common-voice.txt';
 const NOT_MEASURED = 'not measured: the reference lacks the data';
 
 function listDistribution(label, results) {
@@ -29,18 +25,18 @@ function listEvidenceFigures(words, reference) {
   ];
 }
 
-function listCoverageFigures(lexicon, { directory, spellings, schoolbookFrequency }) {
-  const corpusPath = path.join(directory, COMMON_VOICE_PATH);
-  const corpusTokens =
-    existsSync(corpusPath) && listCorpusTokens(readTextFile(corpusPath).split('\n'), spellings);
+function listCoverageFigures(lexicon, { corpora, spellings, schoolbookFrequency }) {
+  const corpusLines = corpora.get(COVERAGE_CORPUS);
+  const corpusTokens = corpusLines && listCorpusTokens(corpusLines, spellings);
   const schoolbookTokens =
-    schoolbookFrequency && listFrequencyTokens([...schoolbookFrequency.values()], spellings);
+    schoolbookFrequency &&
+    listFrequencyTokens(Array.from(schoolbookFrequency.keys(), schoolbookFrequency.get), spellings);
   const formatCoverage = (tokens) => {
     const { coveredCount, tokenCount } = measureCoverage(tokens, lexicon);
     return formatShare(coveredCount, tokenCount);
   };
   return [
-    ['Coverage of common-voice.txt', corpusTokens ? formatCoverage(corpusTokens) : NOT_MEASURED],
+    [`Coverage of ${COVERAGE_CORPUS}`, corpusTokens ? formatCoverage(corpusTokens) : NOT_MEASURED],
     [
       'Coverage of the schoolbook sample',
       schoolbookTokens ? formatCoverage(schoolbookTokens) : NOT_MEASURED,
@@ -53,15 +49,18 @@ function listGrammarFigures({ words, names }, reference) {
   if (!evaluation) {
     return [['Planted errors caught', NOT_MEASURED]];
   }
-  const { overall, kinds, falseAlarms } = evaluation;
+  const { overall, kinds, falseAlarms, falseAlarmsByCorpus } = evaluation;
   const formatRecall = ({ caughtCount, plantedCount }) => formatShare(caughtCount, plantedCount);
+  const formatFalseAlarms = ({ flaggedCount, sentenceCount }) =>
+    formatShare(flaggedCount, sentenceCount, Math.ceil);
   return [
     ['Planted errors caught', formatRecall(overall)],
     ...Object.entries(kinds).map(([kind, result]) => [`  ${kind}`, formatRecall(result)]),
-    [
-      'Untouched sentences flagged',
-      formatShare(falseAlarms.flaggedCount, falseAlarms.sentenceCount),
-    ],
+    ['Untouched sentences flagged', formatFalseAlarms(falseAlarms)],
+    ...Object.entries(falseAlarmsByCorpus).map(([name, result]) => [
+      `  ${name}`,
+      formatFalseAlarms(result),
+    ]),
   ];
 }
 

@@ -20,17 +20,22 @@ function summarizeResults(results) {
   return { plantedCount: results.length, caughtCount, recall };
 }
 
+function measureFalseAlarms(samples) {
+  const flaggedCount = samples.filter(({ faults }) => faults.length > 0).length;
+  return { sentenceCount: samples.length, flaggedCount, rate: flaggedCount / samples.length };
+}
+
 /**
  * Measures the checker on one half of the corpus. Rules are tuned on the 'development' split only.
  * Each sentence receives one error of every kind that has a site in it, one at a time. An error is
  * caught when it causes a fault that the untouched sentence lacks.
  *
- * Returns `{ kinds, overall, falseAlarms }`, or null when `reference` has no corpus. `overall` and
- * each value of `kinds` are `{ plantedCount, caughtCount, recall }`; `falseAlarms` is
+ * Returns `{ overall, kinds, falseAlarms, falseAlarmsByCorpus }`, or null when `reference` has no
+ * corpus. Recall is `{ plantedCount, caughtCount, recall }`, and false alarms are
  * `{ sentenceCount, flaggedCount, rate }`. Ratios are between 0 and 1.
  */
 export function evaluateGrammar({ words, names, reference, split = 'held-out' }) {
-  if (!reference.corpusLines) {
+  if (reference.corpusLines.length === 0) {
     return null;
   }
   const checkGrammar = createGrammarChecker({ words, names, reference });
@@ -47,16 +52,20 @@ export function evaluateGrammar({ words, names, reference, split = 'held-out' })
     return { kind, results };
   });
 
-  const flaggedCount = samples.filter(({ faults }) => faults.length > 0).length;
   return {
     kinds: Object.fromEntries(
       resultsByKind.map(({ kind, results }) => [kind, summarizeResults(results)]),
     ),
     overall: summarizeResults(resultsByKind.flatMap(({ results }) => results)),
-    falseAlarms: {
-      sentenceCount: samples.length,
-      flaggedCount,
-      rate: flaggedCount / samples.length,
-    },
+    falseAlarms: measureFalseAlarms(samples),
+    falseAlarmsByCorpus: Object.fromEntries(
+      Array.from(reference.corpora, ([name, lines]) => {
+        const sentences = new Set(lines);
+        return [
+          name,
+          measureFalseAlarms(samples.filter(({ sentence }) => sentences.has(sentence))),
+        ];
+      }),
+    ),
   };
 }

@@ -1,24 +1,23 @@
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-import { normalizeText } from '../../../src/course/text.js';
+import { memoize } from '../collections.mjs';
+import { listTextFiles, readTextFile } from '../files.mjs';
+import { COURSE_IDIOM } from '../syllabus.mjs';
+import { parseElidedPrefixes, parseSpellings, readHunspellFiles } from './hunspellFiles.mjs';
+import { parseTable } from './parseTable.mjs';
 
-export const DEFAULT_REFERENCE_DIRECTORY = '../shared/reference';
-
-const HUNSPELL_DIRECTORY = 'open/hunspell';
 const CORPUS_DIRECTORIES = ['open/corpus', 'open/share-alike/corpus'];
 
-// Tables with one row per key: Map<key, row>. Values are [file, key column].
+// Tables with one row per key. Values are [file, key column].
 const UNIQUE_TABLES = {
   frequency: ['open/frequency.tsv', 'form'],
   schoolbookFrequency: ['consult/frequency-schoolbooks.tsv', 'form'],
   lookalikes: ['open/rumantsch-grischun-lookalikes.tsv', 'form'],
   verbs: ['open/verbs.tsv', 'infinitive'],
-  parallel: ['open/parallel.tsv', 'id'],
-  idiomSentences: ['open/idioms-sentences.tsv', 'id'],
 };
 
-// Tables with several rows per key: Map<key, row[]>. A row is indexed under each alternative.
+// Tables with several rows per key, whose `get` returns a list.
 const GROUPED_TABLES = {
   headwords: ['open/headwords.tsv', 'lemma'],
   nouns: ['open/nouns.tsv', 'lemma'],
@@ -36,77 +35,19 @@ const GROUPED_TABLES = {
   markedPronunciations: ['consult/pronunciation-marked.tsv', 'word'],
 };
 
-const NUMERIC_COLUMN_PATTERN = /count|_articles$|_elisions$/;
-
-/** Splits a table cell into its alternative forms. An empty cell has none. */
-export function splitAlternatives(cell) {
-  return (cell ?? '').split(/[,;] /).filter(Boolean);
+function readLines(filePath) {
+  return readTextFile(filePath).split('\n').filter(Boolean);
 }
 
-function readLines(file) {
-  return existsSync(file) ? readFileSync(file, 'utf8').split(/\r?\n/).filter(Boolean) : null;
+function readTable(filePath, keyColumn, selectValue) {
+  return existsSync(filePath) ? parseTable(readLines(filePath), keyColumn, selectValue) : null;
 }
 
-function readRows(file) {
-  const lines = readLines(file);
-  if (!lines) {
-    return null;
-  }
-  const columns = lines[0]
-    .split('\t')
-    .map((name) => ({ name, isNumeric: NUMERIC_COLUMN_PATTERN.test(name) }));
-  return lines.slice(1).map((line) => {
-    const cells = line.split('\t');
-    const row = {};
-    columns.forEach(({ name, isNumeric }, index) => {
-      const cell = cells[index] ?? '';
-      row[name] = isNumeric ? Number(cell) : cell;
-    });
-    return row;
-  });
-}
-
-function readUniqueTable(file, keyColumn) {
-  const rows = readRows(file);
-  return rows && new Map(rows.map((row) => [normalizeText(row[keyColumn]), row]));
-}
-
-function readGroupedTable(file, keyColumn) {
-  const rows = readRows(file);
-  if (!rows) {
-    return null;
-  }
-  const table = new Map();
-  for (const row of rows) {
-    for (const key of new Set(splitAlternatives(row[keyColumn]).map(normalizeText))) {
-      table.set(key, [...(table.get(key) ?? []), row]);
-    }
-  }
-  return table;
-}
-
-function readCorpusLines(directory) {
-  const lines = CORPUS_DIRECTORIES.map((name) => path.join(directory, name))
-    .filter((corpusDirectory) => existsSync(corpusDirectory))
-    .flatMap((corpusDirectory) =>
-      readdirSync(corpusDirectory)
-        .filter((name) => name.endsWith('.txt'))
-        .sort()
-        .flatMap((name) => readLines(path.join(corpusDirectory, name))),
-    );
-  return lines.length > 0 ? lines : null;
-}
-
-function readSpellings(file) {
-  // The first line of a .dic file is the entry count; affix flags follow a slash.
-  const lines = readLines(file);
-  return lines && new Set(lines.slice(1).map((line) => line.split('/')[0]));
-}
-
-function readElidedPrefixes(file) {
-  const lines = readLines(file);
-  const prefixes = lines?.map((line) => /^PFX \S+ 0 (\p{L}+')/u.exec(line)?.[1]).filter(Boolean);
-  return lines && new Set(prefixes.map(normalizeText));
+function readCorpora(directory) {
+  const filePaths = CORPUS_DIRECTORIES.filter((name) =>
+    existsSync(path.join(directory, name)),
+  ).flatMap((name) => listTextFiles(path.join(directory, name)));
+  return new Map(filePaths.map((filePath) => [path.basename(filePath), readLines(filePath)]));
 }
 
 function defineLazyProperty(target, name, loadValue) {
@@ -121,30 +62,36 @@ function defineLazyProperty(target, name, loadValue) {
 }
 
 /**
- * Opens the reference pack in `directory`. Each property is read on first access, and is null
- * when its file is missing.
+ * Opens the reference in `directory`. Each property is read on first access.
  *
- * - One Map per entry of UNIQUE_TABLES and GROUPED_TABLES, keyed by `normalizeText(word)`.
- *   Rows use the file's column names; count columns are numbers.
- * - `corpusLines`: string[].
- * - `spellings`: the case-sensitive Set of forms in the Sursilvan .dic file.
- * - `elidedPrefixes`: the Set of lower-case prefixes in the Sursilvan .aff file ("l'", "ch'").
+ * - One table per entry of UNIQUE_TABLES and GROUPED_TABLES, keyed by `normalizeText(word)`, or null
+ *   when its file is missing. Rows use the file's column names; count columns are numbers.
+ * - `corpora`: a Map from each corpus file's name to its lines. `corpusLines`: all of those lines.
+ * - `getHunspellFiles(idiom)`, and the Sursilvan `spellings` and `elidedPrefixes`: see
+ *   hunspellFiles.mjs. Null when the files are missing.
  */
 export function loadReference(directory) {
-  // The publisher's download has its Hunspell files at the top level.
-  const packDirectory = path.join(directory, HUNSPELL_DIRECTORY);
-  const hunspellDirectory = existsSync(packDirectory) ? packDirectory : directory;
-  const getHunspellPath = (extension) => path.join(hunspellDirectory, `rm-sursilv.${extension}`);
+  const getHunspellFiles = memoize((idiom) => readHunspellFiles(directory, idiom));
+  const reference = { directory, getHunspellFiles };
 
-  const reference = { directory };
-  for (const [name, [file, key]] of Object.entries(UNIQUE_TABLES)) {
-    defineLazyProperty(reference, name, () => readUniqueTable(path.join(directory, file), key));
-  }
-  for (const [name, [file, key]] of Object.entries(GROUPED_TABLES)) {
-    defineLazyProperty(reference, name, () => readGroupedTable(path.join(directory, file), key));
-  }
-  defineLazyProperty(reference, 'corpusLines', () => readCorpusLines(directory));
-  defineLazyProperty(reference, 'spellings', () => readSpellings(getHunspellPath('dic')));
-  defineLazyProperty(reference, 'elidedPrefixes', () => readElidedPrefixes(getHunspellPath('aff')));
+  const defineTables = (tables, selectValue) => {
+    for (const [name, [file, keyColumn]] of Object.entries(tables)) {
+      const filePath = path.join(directory, file);
+      defineLazyProperty(reference, name, () => readTable(filePath, keyColumn, selectValue));
+    }
+  };
+  defineTables(UNIQUE_TABLES, (rows) => rows.at(-1));
+  defineTables(GROUPED_TABLES, (rows) => rows);
+
+  defineLazyProperty(reference, 'corpora', () => readCorpora(directory));
+  defineLazyProperty(reference, 'corpusLines', () => [...reference.corpora.values()].flat());
+  defineLazyProperty(reference, 'spellings', () => {
+    const files = getHunspellFiles(COURSE_IDIOM);
+    return files && parseSpellings(files.dictionary);
+  });
+  defineLazyProperty(reference, 'elidedPrefixes', () => {
+    const files = getHunspellFiles(COURSE_IDIOM);
+    return files && parseElidedPrefixes(files.affixes);
+  });
   return reference;
 }

@@ -1,49 +1,36 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
-
 import { loadModule } from 'hunspell-asm';
 
-import { readTextFile } from '../files.mjs';
-import { listTokenKeys } from '../passages.mjs';
-
-const VARIETY_BY_IDIOM = { sursilvan: 'sursilv', sutsilvan: 'sutsilv' };
-const HUNSPELL_DIRECTORIES = ['open/hunspell', '.'];
+import { memoize } from '../collections.mjs';
+import { parseElidedPrefixes } from '../reference/hunspellFiles.mjs';
 
 let hunspellFactory;
 
-/** Returns the path of the Hunspell files of `idiom`, without extension, or undefined. */
-export function findHunspellPath(referenceDirectory, idiom) {
-  const name = `rm-${VARIETY_BY_IDIOM[idiom] ?? idiom}`;
-  return HUNSPELL_DIRECTORIES.map((directory) =>
-    path.join(referenceDirectory, directory, name),
-  ).find((basePath) => existsSync(`${basePath}.aff`) && existsSync(`${basePath}.dic`));
-}
-
 // The dictionaries list full forms, and their affixes attach at an apostrophe. An entry can
-// therefore match a word only if it starts with one of that word's tokens.
+// therefore match a word only if its first run of letters is one of that word's.
 function filterDictionary(dictionary, texts) {
-  const tokens = new Set(texts.flatMap(listTokenKeys).map((token) => token.replace("'", '')));
-  const entries = dictionary.match(new RegExp(`^'?(?:${[...tokens].join('|')}).*`, 'gim')) ?? [];
+  const letterRuns = new Set(
+    texts
+      .join(' ')
+      .toLowerCase()
+      .match(/\p{L}+/gu),
+  );
+  const entryPattern = new RegExp(`^'?(?:${[...letterRuns].join('|')})(?![a-z]).*`, 'gim');
+  const entries = dictionary.match(entryPattern) ?? [];
   // The first line sizes Hunspell's hash table and must be positive.
   return `${entries.length + 1}\n${entries.join('\n')}\n`;
 }
 
 /**
- * Loads the Hunspell files at `hunspellPath` and returns `isSpelledCorrectly(word)`. With `texts`,
- * it loads only the entries that can occur in them, which is faster for a few dozen words.
+ * Returns `isSpelledCorrectly(word)` for the words of `texts`. Hunspell loads only the entries that
+ * can occur in them, since a whole dictionary takes it about a second.
  */
-export async function loadSpellChecker(hunspellPath, texts) {
+export async function loadSpellChecker({ affixes, dictionary }, texts) {
   hunspellFactory ??= await loadModule();
-  const affixes = readTextFile(`${hunspellPath}.aff`);
-  const dictionary = readTextFile(`${hunspellPath}.dic`);
   const hunspell = hunspellFactory.create(
     hunspellFactory.mountBuffer(Buffer.from(affixes)),
-    hunspellFactory.mountBuffer(
-      Buffer.from(texts ? filterDictionary(dictionary, texts) : dictionary),
-    ),
+    hunspellFactory.mountBuffer(Buffer.from(filterDictionary(dictionary, texts))),
   );
   // Hunspell knows an elided word ("ch'") only as a prefix of the next word.
-  const isElidedPrefix = (word) =>
-    word.endsWith("'") && affixes.includes(` 0 ${word.toLowerCase()} `);
-  return (word) => hunspell.spell(word) || isElidedPrefix(word);
+  const elidedPrefixes = parseElidedPrefixes(affixes);
+  return memoize((word) => hunspell.spell(word) || elidedPrefixes.has(word.toLowerCase()));
 }

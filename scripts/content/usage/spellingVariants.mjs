@@ -16,6 +16,9 @@ const ALTERNATIONS = [
 const ENDING_LENGTH = 2;
 
 function listReplacements(form, search, replacement) {
+  if (!form.includes(search)) {
+    return [];
+  }
   return [...form.matchAll(new RegExp(search, 'g'))]
     .filter(({ index }) => index === 0 || index < form.length - ENDING_LENGTH)
     .map(({ index }) => form.slice(0, index) + replacement + form.slice(index + search.length));

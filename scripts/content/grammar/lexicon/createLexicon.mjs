@@ -1,3 +1,4 @@
+import { memoize } from '../../collections.mjs';
 import {
   ADVERBS,
   AUXILIARY_CONJUGATIONS,
@@ -136,7 +137,6 @@ export function createLexicon({ words, names, reference }) {
   const listReferenceReadings = indexReference(reference);
   const nameIndex = indexNames(names);
   const emptyEntry = createEntry('', [], null);
-  const entryCache = new Map();
 
   function listReadings(form) {
     if (closedClassIndex.has(form) || FUNCTION_WORDS.has(form)) {
@@ -153,12 +153,9 @@ export function createLexicon({ words, names, reference }) {
     ];
   }
 
-  function getFormEntry(form) {
-    if (!entryCache.has(form)) {
-      entryCache.set(form, createEntry(form, listReadings(form), reference.headwords));
-    }
-    return entryCache.get(form);
-  }
+  const getFormEntry = memoize((form) =>
+    createEntry(form, listReadings(form), reference.headwords),
+  );
 
   function getEntry(text, startsSentence) {
     const form = text.toLowerCase();

@@ -1,4 +1,7 @@
-import { splitAlternatives } from '../../reference/loadReference.mjs';
+import { getRows } from '../../dictionary/attestation.mjs';
+import { addPluralEnding } from '../../dictionary/nominalParadigm.mjs';
+import { createRowFinder } from '../../reference/createRowFinder.mjs';
+import { splitAlternatives } from '../../reference/parseTable.mjs';
 import { COMPOUND_PATTERN } from './guessReadings.mjs';
 import {
   ADJECTIVE_INFLECTIONS,
@@ -11,6 +14,7 @@ import {
 } from './inflections.mjs';
 import { addConjugation, addDeclension, addReading } from './readings.mjs';
 
+const NOUN_COLUMNS = ['plural', 'feminine', 'collective_or_variant'];
 const ADJECTIVE_COLUMNS = ['attributive', 'predicative', 'feminine', 'masc_pl', 'fem_pl'];
 const PRESENT_COLUMNS = ['pres1', 'pres2', 'pres3', 'pres4', 'pres5', 'pres6'];
 const PARTICIPLE_COLUMNS = [
@@ -20,6 +24,7 @@ const PARTICIPLE_COLUMNS = [
   'participle_mpl',
   'participle_fpl',
 ];
+const IMPERATIVE_COLUMNS = ['imperative_sg', 'imperative_pl'];
 // The table has one person of these tenses. Each row is [listed ending, derived ending, persons].
 const DERIVED_PERSONS = {
   imperfect3: [
@@ -43,6 +48,13 @@ const DERIVED_PERSONS = {
     ['', 'en', ['nus', 'els']],
   ],
 };
+const VERB_COLUMNS = [
+  ...PRESENT_COLUMNS,
+  ...PARTICIPLE_COLUMNS,
+  ...IMPERATIVE_COLUMNS,
+  ...Object.keys(DERIVED_PERSONS),
+  'gerund',
+];
 // A noun whose rarer article gender reaches both minimums is a homograph with two genders.
 const MINIMUM_ARTICLE_COUNT = 2;
 const MINIMUM_ARTICLE_SHARE = 0.15;
@@ -50,10 +62,6 @@ const RELIABLE_ENDING_PATTERN = /(a|[^l]iun|dad|tad|ment|er|el|adi|et|ist|issem|
 
 function readCells(row, columns) {
   return columns.map((column) => splitAlternatives(row[column]));
-}
-
-function appendPluralEnding(form) {
-  return form.endsWith('s') ? form : `${form}s`;
 }
 
 /** Returns 'm', 'f', or null when the evidence allows both genders. */
@@ -85,7 +93,7 @@ function addNoun(index, row, consultGender) {
   const { lemma } = row;
   const gender = resolveGender(row, consultGender);
   const addForms = (forms, values) => addReading(index, forms, { category: 'noun', lemma, values });
-  const regularPlural = appendPluralEnding(lemma);
+  const regularPlural = addPluralEnding(lemma);
   const feminines = splitAlternatives(row.feminine);
 
   addForms(lemma, filterByGender(SINGULARS, gender));
@@ -129,7 +137,7 @@ function addAdjective(index, row) {
     return;
   }
   // Cells are often missing where the form is the regular one in -s.
-  const regularForms = attributive.filter((form) => !/[ai]u$/.test(form)).map(appendPluralEnding);
+  const regularForms = attributive.filter((form) => !/[ai]u$/.test(form)).map(addPluralEnding);
   const isRegular =
     predicative.length === 0 || hasOverlap(regularForms, [...predicative, ...attributive]);
   const extraForms = isRegular ? regularForms : [];
@@ -150,12 +158,9 @@ function addAdjective(index, row) {
 
 function addVerb(index, stemIndex, row) {
   const lemma = row.infinitive;
-  const [imperatives, gerunds] = [['imperative_sg', 'imperative_pl'], ['gerund']].map((columns) =>
-    readCells(row, columns).flat(),
-  );
   addReading(index, lemma, { category: 'infinitive', lemma });
-  addReading(index, imperatives, { category: 'imperative', lemma });
-  addReading(index, gerunds, { category: 'gerund', lemma });
+  addReading(index, readCells(row, IMPERATIVE_COLUMNS).flat(), { category: 'imperative', lemma });
+  addReading(index, splitAlternatives(row.gerund), { category: 'gerund', lemma });
   addConjugation(index, lemma, readCells(row, PRESENT_COLUMNS));
   for (const column of Object.keys(DERIVED_PERSONS)) {
     addReading(stemIndex, splitAlternatives(row[column]), { column, lemma });
@@ -182,16 +187,20 @@ function listDerivedReadings(form, stemIndex) {
 }
 
 /** Returns `listReadings(form)` over the tables of `reference`. Missing tables add nothing. */
-export function indexReference(reference) {
-  const index = new Map();
-  const stemIndex = new Map();
-  reference.nouns?.forEach((rows, key) => {
-    const consultGender = reference.consultGenders?.get(key)?.[0].mypledari_gender;
-    rows
-      .filter((row) => !isPluralRow(row, reference.nouns))
-      .forEach((row) => addNoun(index, row, consultGender));
-  });
-  reference.adjectives?.forEach((rows) => rows.forEach((row) => addAdjective(index, row)));
-  reference.verbs?.forEach((row) => addVerb(index, stemIndex, row));
-  return (form) => [...(index.get(form) ?? []), ...listDerivedReadings(form, stemIndex)];
+export function indexReference({ nouns, adjectives, verbs, consultGenders }) {
+  const findNounRows = createRowFinder(nouns, NOUN_COLUMNS);
+  const findAdjectiveRows = createRowFinder(adjectives, ADJECTIVE_COLUMNS);
+  const findVerbRows = createRowFinder(verbs, VERB_COLUMNS);
+  const getConsultGender = ({ lemma }) => getRows(consultGenders, lemma)[0]?.mypledari_gender;
+
+  return function listReadings(form) {
+    const index = new Map();
+    const stemIndex = new Map();
+    findNounRows(form)
+      .filter((row) => !isPluralRow(row, nouns))
+      .forEach((row) => addNoun(index, row, getConsultGender(row)));
+    findAdjectiveRows(form).forEach((row) => addAdjective(index, row));
+    findVerbRows(form).forEach((row) => addVerb(index, stemIndex, row));
+    return [...(index.get(form) ?? []), ...listDerivedReadings(form, stemIndex)];
+  };
 }

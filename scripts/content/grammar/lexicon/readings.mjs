@@ -1,20 +1,14 @@
 // A reading is one analysis of a form: { category, lemma, values }. `values` holds inflections for
 // the categories noun, adjective and participle, and persons for the category verb.
 
+import { appendToGroup } from '../../collections.mjs';
 import { PERSONS } from './inflections.mjs';
 
 /** Adds `reading` to `index` under each of `forms`: a string, a list of strings, or null. */
 export function addReading(index, forms, reading) {
   for (const form of Array.isArray(forms) ? forms : [forms]) {
-    if (!form) {
-      continue;
-    }
-    const key = form.toLowerCase();
-    const readings = index.get(key);
-    if (readings) {
-      readings.push(reading);
-    } else {
-      index.set(key, [reading]);
+    if (form) {
+      appendToGroup(index, form.toLowerCase(), reading);
     }
   }
 }

@@ -123,7 +123,7 @@ function agreesWith(pronoun, verb) {
 }
 
 /** Returns the subject directly or, for a noun phrase, anywhere in the clause before `verb`. */
-export function findSubjectBefore(verb) {
+function findSubjectBefore(verb) {
   const tokens = listClauseTokensBefore(verb);
   const lastVerbIndex = tokens.findLastIndex(isUnambiguousVerb);
   const coordinatorIndex = tokens.findLastIndex((token) => COORDINATORS.has(token.form));
