@@ -6,10 +6,10 @@ titles:
   it: Entrare nel coro
   fr: Entrer dans le chœur
 setting:
-  en: "Tuesday evening in the school hall in Trun. Silvia, whose choir is short of men, spots a new face at the door: Linus."
+  en: "Tuesday evening in the school hall in Trun. Silvia, who conducts a choir that is short of men, spots a new face at the door: Linus."
   de: "Dienstagabend im Schulsaal von Trun. Der Dirigentin Silvia fehlen Männer im Chor. Da entdeckt sie an der Tür ein neues Gesicht: Linus."
   it: "Martedì sera nella sala della scuola di Trun. Silvia, che dirige un coro a corto di uomini, nota un volto nuovo sulla porta: Linus."
-  fr: "Mardi soir, dans la salle de l'école de Trun. Silvia, dont le chœur manque d'hommes, aperçoit un nouveau visage à la porte : Linus."
+  fr: "Mardi soir, dans la salle de l'école de Trun. Silvia, qui dirige un chœur à court de voix d'hommes, aperçoit un nouveau visage à la porte : Linus."
 lines:
   - speaker: Silvia
     rm: Buna sera! Finalmein in niev cantadur per nies chor!
@@ -33,7 +33,7 @@ lines:
       it: Più tardi! Potrebbe cantare questa canzone?
       fr: Plus tard ! Pourriez-vous chanter cette chanson ?
   - speaker: Linus
-    rm: Ussa? Jeu contel schiglioc mo sut la duscha.
+    rm: Ussa? Jeu contel schiglioc mo ella duscha.
     meanings:
       en: Now? I usually sing only in the shower.
       de: Jetzt? Ich singe sonst nur unter der Dusche.
@@ -45,7 +45,7 @@ lines:
       en: There's no need to be embarrassed. I'll play the tune on the piano.
       de: Sie müssen sich nicht schämen. Ich spiele die Melodie am Klavier.
       it: Non deve vergognarsi. Io suono la melodia al pianoforte.
-      fr: Il ne faut pas avoir honte. Je joue la mélodie au piano.
+      fr: Vous n'avez pas à avoir honte. Je joue la mélodie au piano.
   - speaker: Linus
     rm: Bien, jeu emprovel. Vus astgeis denton buca rir!
     meanings:

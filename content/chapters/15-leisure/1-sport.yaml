@@ -65,7 +65,7 @@ words:
     plural: sliusas
     pronunciation: ˈʒliwzə
     meanings: { en: [sledge], de: [Schlitten], it: [slitta], fr: [luge, traîneau] }
-    sentence: Il tat trai ils affons silla sliusa tras la neiv.
+    sentence: Il tat tila ils affons silla sliusa tras la neiv.
     sentenceMeanings:
       en: Grandfather pulls the children through the snow on the sledge.
       de: Der Grossvater zieht die Kinder auf dem Schlitten durch den Schnee.
@@ -126,6 +126,7 @@ words:
     plural: partidas
     pronunciation: pərˈtidə
     meanings: { en: [match, political party], de: [Partie, Partei], it: [partita, partito], fr: [match, parti] }
+    synonyms: [giug]
     sentence: Tgi ha gudignau la partida encunter Trun?
     sentenceMeanings:
       en: Who won the match against Trun?
@@ -142,7 +143,7 @@ words:
     sentence: Ursina ei stada la pli sperta dalla cuorsa.
     sentenceMeanings:
       en: Ursina was the fastest in the race.
-      de: Ursina war die Schnellste des Rennens.
+      de: Ursina war die Schnellste im Rennen.
       it: Ursina è stata la più veloce della corsa.
       fr: Ursina a été la plus rapide de la course.
     phrases:
@@ -300,6 +301,8 @@ words:
       de: Wenn wir heute gewinnen, sind wir im Final.
       it: Se vinciamo oggi, siamo in finale.
       fr: Si nous gagnons aujourd'hui, nous sommes en finale.
+    evidence:
+      meaning: The gloss covers only the adjective; the corpus has the noun in "pil final" and "el final", both of competitions.
   - id: activ
     headword: activ
     pos: adjective
@@ -326,10 +329,10 @@ note:
     it: "Il condizionale: che cosa faresti"
     fr: "Le conditionnel : ce que vous feriez"
   body:
-    en: "Sursilvan needs no word for “would”: an ending does the job. Verbs in *-ar* take *-ass*, the others *-ess*. That is the whole form for *jeu* and *el*. Add *-es* for *ti* and *vus*, and *-en* for *nus* and *els*. The two you will hear most are *fuss* (would be) and *havess* (would have)."
-    de: "Das Sursilvan braucht kein Wort für «würde»: Eine Endung genügt. Verben auf *-ar* erhalten *-ass*, die übrigen *-ess*. Das ist schon die ganze Form für *jeu* und *el*. Für *ti* und *vus* hängst du *-es* an, für *nus* und *els* die Endung *-en*. Am häufigsten hörst du *fuss* (wäre) und *havess* (hätte)."
-    it: Il condizionale sursilvano somiglia al congiuntivo imperfetto italiano («allenassi»). I verbi in *-ar* prendono *-ass*, gli altri *-ess*. Questa è già la forma per *jeu* ed *el*. Per *ti* e *vus* aggiungi *-es*, per *nus* ed *els* aggiungi *-en*. Le due forme che sentirai più spesso sono *fuss* (sarei, sarebbe) e *havess* (avrei, avrebbe).
-    fr: Le conditionnel se forme sur le radical, et non sur l'infinitif comme en français. Les verbes en *-ar* prennent *-ass*, les autres *-ess*. C'est déjà la forme de *jeu* et de *el*. Ajoutez *-es* pour *ti* et *vus*, et *-en* pour *nus* et *els*. Vous entendrez surtout *fuss* (serais, serait) et *havess* (aurais, aurait).
+    en: "Sursilvan needs no word for “would”: an ending does the job. Regular verbs in *-ar* take *-ass*, the others *-ess*. That is the whole form for *jeu* and *el*. Add *-es* for *ti* and *vus*, and *-en* for *nus* and *els*. The two you will hear most are *fuss* (would be) and *havess* (would have)."
+    de: "Das Sursilvan braucht kein Wort für «würde»: Eine Endung genügt. Regelmässige Verben auf *-ar* erhalten *-ass*, die übrigen *-ess*. Das ist schon die ganze Form für *jeu* und *el*. Für *ti* und *vus* hängst du *-es* an, für *nus* und *els* die Endung *-en*. Am häufigsten hörst du *fuss* (wäre) und *havess* (hätte)."
+    it: Il condizionale sursilvano somiglia al congiuntivo imperfetto italiano («allenassi»). I verbi regolari in *-ar* prendono *-ass*, gli altri *-ess*. Questa è già la forma per *jeu* ed *el*. Per *ti* e *vus* aggiungi *-es*, per *nus* ed *els* aggiungi *-en*. Le due forme che sentirai più spesso sono *fuss* (sarei, sarebbe) e *havess* (avrei, avrebbe).
+    fr: Le conditionnel se forme sur le radical, et non sur l'infinitif comme en français. Les verbes réguliers en *-ar* prennent *-ass*, les autres *-ess*. C'est déjà la forme de *jeu* et de *el*. Ajoutez *-es* pour *ti* et *vus*, et *-en* pour *nus* et *els*. Vous entendrez surtout *fuss* (serais, serait) et *havess* (aurais, aurait).
   table:
     header: ['', trenar, vegnir]
     rows:

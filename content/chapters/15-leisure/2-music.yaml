@@ -136,6 +136,11 @@ words:
       feminine: dirigenta
       femininePlural: dirigentas
     meanings: { en: [conductor], de: [Dirigent], it: [direttore d'orchestra, maestro del coro], fr: [chef d'orchestre, chef de chœur] }
+    hint:
+      en: leads singers or musicians
+      de: leitet Sänger oder Musiker
+      it: guida chi canta o suona
+      fr: à la tête de chanteurs ou de musiciens
     sentence: Il dirigent aulza il maun ed il chor entscheiva.
     sentenceMeanings:
       en: The conductor raises his hand and the choir begins.
@@ -240,10 +245,10 @@ words:
     plural: melodias
     pronunciation: məlɔˈdiə
     meanings: { en: [tune, melody], de: [Melodie], it: [melodia], fr: [mélodie] }
-    sentence: Jeu enconuschel la melodia, denton buca ils plaids.
+    sentence: Jeu enconuschel la melodia, denton buc ils plaids.
     sentenceMeanings:
       en: I know the tune, but not the words.
-      de: Ich kenne die Melodie, aber nicht die Worte.
+      de: Ich kenne die Melodie, aber nicht den Text.
       it: Conosco la melodia, ma non le parole.
       fr: Je connais la mélodie, mais pas les paroles.
   - id: saltar
@@ -277,7 +282,7 @@ words:
     gender: f
     plural: uniuns
     pronunciation: uˈnjun
-    meanings: { en: [club, association, union], de: [Verein, Vereinigung, Union], it: [associazione, unione], fr: [association, club, union] }
+    meanings: { en: [club, association, union], de: [Verein, Vereinigung, Union], it: [associazione, circolo, unione], fr: [association, club, union] }
     sentence: Ils giuvens dil vitg han fundau in'uniun da sport.
     sentenceMeanings:
       en: The young people of the village have founded a sports club.
@@ -294,7 +299,7 @@ words:
       feminine: commembra
       femininePlural: commembras
     meanings: { en: [member], de: [Mitglied], it: [membro, socio], fr: [membre] }
-    sentence: Mintga commember dall'uniun paga tschunconta francs per onn.
+    sentence: Mintga commember dall'uniun paga tschunconta francs ad onn.
     sentenceMeanings:
       en: Each member of the club pays fifty francs a year.
       de: Jedes Mitglied des Vereins zahlt fünfzig Franken pro Jahr.
@@ -307,6 +312,11 @@ words:
     plural: salas
     pronunciation: ˈsalə
     meanings: { en: [hall], de: [Saal], it: [sala], fr: [salle] }
+    hint:
+      en: a large room for events
+      de: ein grosser Raum für Anlässe
+      it: un grande locale per eventi
+      fr: une grande pièce pour les fêtes et les spectacles
     sentence: In'ura avon il concert era la sala gia pleina.
     sentenceMeanings:
       en: An hour before the concert the hall was already full.
@@ -321,16 +331,16 @@ note:
     it: Una valle di cori
     fr: Une vallée de chœurs
   body:
-    en: "Even small villages in the Surselva often have a *chor*, and a brass band too. Choral singing flourished in the 19th century with the Romansh revival: the men's choir *Ligia Grischa* dates from 1852. Choirs rehearse through the winter for their annual *concert* and meet at the *fiasta da cant* to sing before a jury. For a newcomer, joining one is a quick way into the language and the village."
-    de: "Selbst kleine Dörfer der Surselva haben oft einen *chor* und dazu eine Blasmusik. Der Chorgesang blühte im 19. Jahrhundert mit der rätoromanischen Renaissance auf: Der Männerchor *Ligia Grischa* besteht seit 1852. Die Chöre proben den Winter über für ihr jährliches *concert* und treffen sich an der *fiasta da cant*, um vor einer Jury zu singen. Wer neu ist und mitsingt, findet rasch in die Sprache und ins Dorf."
-    it: "In Surselva anche i piccoli villaggi hanno spesso un *chor*, e pure una banda. Il canto corale fiorì nell'Ottocento con la rinascita romancia: il coro maschile *Ligia Grischa* risale al 1852. I cori provano tutto l'inverno per il loro *concert* annuale e si ritrovano alla *fiasta da cant* per cantare davanti a una giuria. Per chi arriva da fuori, il coro è una via rapida verso la lingua e il villaggio."
-    fr: "En Surselva, même les petits villages ont souvent un *chor*, ainsi qu'une fanfare. Le chant choral s'est épanoui au XIXe siècle avec la renaissance romanche : le chœur d'hommes *Ligia Grischa* date de 1852. Les chœurs répètent tout l'hiver pour leur *concert* annuel et se retrouvent à la *fiasta da cant* pour chanter devant un jury. Pour un nouveau venu, c'est un raccourci vers la langue et le village."
+    en: "Even small villages in the Surselva often have a *chor*, and a brass band too. Choral singing took root in the 19th century: the men's choir *Ligia Grischa* was founded in 1852 to promote Romansh song. Choirs rehearse through the winter for their annual *concert* and meet at the *fiasta da cant* to sing before a jury. For a newcomer, joining one is a quick way into the language and the village."
+    de: "Selbst kleine Dörfer der Surselva haben oft einen *chor* und dazu eine Blasmusik. Der Chorgesang fasste im 19. Jahrhundert Fuss: Der Männerchor *Ligia Grischa* wurde 1852 gegründet, um das romanische Lied zu fördern. Die Chöre proben den Winter über für ihr jährliches *concert* und treffen sich an der *fiasta da cant*, um vor einer Jury zu singen. Wer neu ist und mitsingt, findet rasch in die Sprache und ins Dorf."
+    it: "In Surselva anche i piccoli villaggi hanno spesso un *chor*, e pure una banda. Il canto corale mise radici nell'Ottocento: il coro maschile *Ligia Grischa* fu fondato nel 1852 per promuovere la canzone romancia. I cori provano tutto l'inverno per il loro *concert* annuale e si ritrovano alla *fiasta da cant* per cantare davanti a una giuria. Per chi arriva da fuori, il coro è una via rapida verso la lingua e il villaggio."
+    fr: "En Surselva, même les petits villages ont souvent un *chor*, ainsi qu'une fanfare. Le chant choral s'est implanté au XIXe siècle : le chœur d'hommes *Ligia Grischa* a été fondé en 1852 pour promouvoir la chanson romanche. Les chœurs répètent tout l'hiver pour leur *concert* annuel et se retrouvent à la *fiasta da cant* pour chanter devant un jury. Pour un nouveau venu, c'est un raccourci vers la langue et le village."
   examples:
     - rm: Nies chor conta canzuns romontschas.
       meanings:
         en: Our choir sings Romansh songs.
         de: Unser Chor singt romanische Lieder.
-        it: Il nostro coro canta canzoni romance.
+        it: Il nostro coro canta canzoni in romancio.
         fr: Notre chœur chante des chansons romanches.
     - rm: Il zercladur mein nus alla fiasta da cant.
       meanings:

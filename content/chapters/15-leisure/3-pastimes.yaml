@@ -39,7 +39,7 @@ words:
         meanings:
           en: to have time off
           de: freihaben
-          it: essere libero dal lavoro
+          it: avere il giorno libero
           fr: avoir congé
   - id: peda
     headword: peda
@@ -111,14 +111,14 @@ words:
     plural: teaters
     pronunciation: təˈatər
     meanings: { en: [theatre], de: [Theater], it: [teatro], fr: [théâtre] }
-    sentence: Mintga unviern presenta la giuventetgna in toc da teater.
+    sentence: Mintga unviern presenta la giuventetgna in toc teater.
     sentenceMeanings:
       en: Every winter the young people put on a play.
       de: Jeden Winter führt die Jugend ein Theaterstück auf.
       it: Ogni inverno i giovani presentano uno spettacolo di teatro.
       fr: Chaque hiver, les jeunes présentent une pièce de théâtre.
     phrases:
-      - rm: toc da teater
+      - rm: toc teater
         meanings:
           en: play
           de: Theaterstück
@@ -370,10 +370,10 @@ note:
     it: Carte in tavola
     fr: Cartes sur table
   body:
-    en: "In the village *ustria*, a free evening often means cards. *Jass*, the Swiss national game, is played with 36 cards, usually by two pairs, and the score is chalked on a slate. The Surselva has also kept something rarer: an old form of tarot with 78 cards, which has its own clubs and tournaments. Note the verb: you “give” a game, *dar jass*, just as in *dar ballapei*."
-    de: "In der *ustria* des Dorfes heisst ein freier Abend oft: Karten spielen. Den *jass* spielt man mit 36 Karten, meist zwei gegen zwei, und schreibt die Punkte mit Kreide auf die Schiefertafel. Die Surselva hat zudem etwas Selteneres bewahrt: ein altes Tarockspiel mit 78 Karten, für das es eigene Vereine und Turniere gibt. Achte auf das Verb: Ein Spiel «gibt» man, *dar jass*, genau wie in *dar ballapei*."
-    it: "Nell'*ustria* del villaggio una serata libera significa spesso giocare a carte. Lo *jass*, il gioco nazionale svizzero, si gioca con 36 carte, di solito in due coppie, segnando i punti col gesso su una lavagnetta. La Surselva ha conservato anche qualcosa di più raro: un antico gioco di tarocchi con 78 carte, con associazioni e tornei propri. Nota il verbo: un gioco si «dà», *dar jass*, proprio come in *dar ballapei*."
-    fr: "À l'*ustria* du village, une soirée libre se passe souvent aux cartes. Le *jass*, jeu national suisse, se joue avec 36 cartes, en général à deux contre deux, et les points se notent à la craie sur une ardoise. La Surselva a aussi gardé une rareté : un ancien jeu de tarot à 78 cartes, avec ses clubs et ses tournois. Notez le verbe : on « donne » un jeu, *dar jass*, comme dans *dar ballapei*."
+    en: "In the village *ustria*, a free evening often means cards. *Jass*, the Swiss national game, is played with 36 cards, usually by two pairs, and the score is chalked on a slate. The Surselva has also kept Troccas, an old tarot game with 78 cards, in which partners describe their hands in coded Romansh. Note the verb: you “give” a game, *dar jass*, just as in *dar ballapei*."
+    de: "In der *ustria* des Dorfes heisst ein freier Abend oft: Karten spielen. Den *jass* spielt man mit 36 Karten, meist zwei gegen zwei, und schreibt die Punkte mit Kreide auf die Schiefertafel. Die Surselva hat zudem das Troccas bewahrt, ein altes Tarockspiel mit 78 Karten, bei dem die Partner einander ihr Blatt mit romanischen Codewörtern verraten. Achte auf das Verb: Ein Spiel «gibt» man, *dar jass*, genau wie in *dar ballapei*."
+    it: "Nell'*ustria* del villaggio una serata libera significa spesso giocare a carte. Lo *jass*, il gioco nazionale svizzero, si gioca con 36 carte, di solito in due coppie, segnando i punti col gesso su una lavagnetta. La Surselva ha conservato anche il Troccas, un antico gioco di tarocchi con 78 carte in cui i compagni si intendono con parole romance in codice. Nota il verbo: un gioco si «dà», *dar jass*, proprio come in *dar ballapei*."
+    fr: "À l'*ustria* du village, une soirée libre se passe souvent aux cartes. Le *jass*, jeu national suisse, se joue avec 36 cartes, en général à deux contre deux, et les points se notent à la craie sur une ardoise. La Surselva a aussi gardé le Troccas, un ancien tarot à 78 cartes où les partenaires décrivent leur main en romanche codé. Notez le verbe : on « donne » un jeu, *dar jass*, comme dans *dar ballapei*."
   examples:
     - rm: Mintga venderdis dein nus jass ell'ustria.
       meanings:
@@ -381,9 +381,9 @@ note:
         de: Jeden Freitag jassen wir im Gasthaus.
         it: Ogni venerdì giochiamo a jass all'osteria.
         fr: Chaque vendredi, nous jouons au jass à l'auberge.
-    - rm: Fagesses vus aunc ina partida?
+    - rm: Lesses vus aunc dar in giug?
       meanings:
-        en: Would you play one more game?
-        de: Würdet ihr noch eine Partie spielen?
-        it: Fareste ancora una partita?
-        fr: Feriez-vous encore une partie ?
+        en: Would you like to play one more game?
+        de: Möchtet ihr noch eine Partie spielen?
+        it: Vorreste fare ancora una partita?
+        fr: Voudriez-vous faire encore une partie ?

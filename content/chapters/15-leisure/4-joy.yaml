@@ -130,7 +130,7 @@ words:
     pronunciation: rir
     auxiliary: haver
     forms:
-      present: [riel, ris, ri, riein, rieis, rian]
+      present: [riel, rias, ri, riein, rieis, rian]
       imperfect: [rievel, rievas, rieva, rievan, rievas, rievan]
       conditional: [riess, riesses, riess, riessen, riesses, riessen]
       subjunctive: [rigi, rigies, rigi, rieien, rieies, rigien]
@@ -146,10 +146,12 @@ words:
       it: Tutti ridono quando lo zio racconta le sue storie divertenti.
       fr: Tout le monde rit quand l'oncle raconte ses histoires drôles.
     irregularNote:
-      en: "Irregular: *jeu riel*, *ti ris*, *el ri*, *els rian*. The participle is *ris*."
-      de: "Unregelmässig: *jeu riel*, *ti ris*, *el ri*, *els rian*. Das Partizip lautet *ris*."
-      it: "Irregolare: *jeu riel*, *ti ris*, *el ri*, *els rian*. Il participio è *ris*."
-      fr: "Irrégulier : *jeu riel*, *ti ris*, *el ri*, *els rian*. Le participe est *ris*."
+      en: "Irregular: *jeu riel*, *ti rias*, *el ri*, *els rian*. The participle is *ris*."
+      de: "Unregelmässig: *jeu riel*, *ti rias*, *el ri*, *els rian*. Das Partizip lautet *ris*."
+      it: "Irregolare: *jeu riel*, *ti rias*, *el ri*, *els rian*. Il participio è *ris*."
+      fr: "Irrégulier : *jeu riel*, *ti rias*, *el ri*, *els rian*. Le participe est *ris*."
+    evidence:
+      forms: Hunspell lists rias as a verb form (news count 8), and only the second person singular fits it. No corpus line shows ris in that person.
   - id: selegrar
     headword: selegrar
     pos: verb
@@ -253,7 +255,7 @@ words:
     sentence: Di nuot alla mumma, igl ei ina surpresa!
     sentenceMeanings:
       en: Don't say anything to Mum, it's a surprise!
-      de: Sag der Mutter nichts, es ist eine Überraschung!
+      de: Sag Mama nichts, es ist eine Überraschung!
       it: Non dire niente alla mamma, è una sorpresa!
       fr: Ne dis rien à maman, c'est une surprise !
   - id: stupent
@@ -335,14 +337,14 @@ words:
       participle: [sefidau, sefidaus, sefidada, sefidai, sefidadas]
       imperative: [sefida, sefidei]
       gerund: sefidond
-    meanings: { en: [to trust, to rely on], de: [trauen, sich verlassen], it: [fidarsi, fare affidamento], fr: [se fier, compter sur] }
+    meanings: { en: [to trust, to rely on], de: [vertrauen, sich verlassen], it: [fidarsi, fare affidamento], fr: [faire confiance, se fier] }
     sentence: Cheu has ti mia clav, jeu sefidel da tei.
     sentenceForm: sefidel
     sentenceMeanings:
       en: Here is my key, I trust you.
-      de: Hier hast du meinen Schlüssel, ich traue dir.
+      de: Hier hast du meinen Schlüssel, ich vertraue dir.
       it: Eccoti la mia chiave, mi fido di te.
-      fr: Voici ma clé, je me fie à toi.
+      fr: Voici ma clé, je te fais confiance.
   - id: cordial
     headword: cordial
     pos: adjective

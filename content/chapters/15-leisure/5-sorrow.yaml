@@ -169,6 +169,7 @@ words:
       participle: [trumpau, trumpaus, trumpada, trumpai, trumpadas]
       imperative: [trumpa, trumpei]
       gerund: trumpond
+      variant: [trumpescha]
     meanings: { en: [to disappoint, to deceive], de: [enttäuschen, täuschen], it: [deludere, ingannare], fr: [décevoir, tromper] }
     sentence: Il film ha trumpau mei, il cudisch ei megliers.
     sentenceForm: trumpau
@@ -178,7 +179,7 @@ words:
       it: Il film mi ha deluso, il libro è migliore.
       fr: Le film m'a déçu, le livre est meilleur.
     evidence:
-      forms: Hunspell has both trumpa and trumpescha as present forms; the frequency list has neither.
+      forms: Hunspell has both trumpa and trumpescha as present forms; the frequency list has neither, and has setrumpa and setrumpescha 3 times each.
   - id: seturpegiar
     headword: seturpegiar
     pos: verb
@@ -193,7 +194,7 @@ words:
       imperative: [seturpegia, seturpegei]
       gerund: seturpegiond
     meanings: { en: [to be ashamed], de: [sich schämen], it: [vergognarsi], fr: [avoir honte] }
-    sentence: "Ti duesses seturpegiar: ti has magliau tut la tuorta!"
+    sentence: "Ti duesses seturpegiar: ti has magliau l'entira tuorta!"
     sentenceMeanings:
       en: "You should be ashamed: you've eaten the whole cake!"
       de: "Du solltest dich schämen: Du hast die ganze Torte gegessen!"
@@ -236,7 +237,7 @@ words:
     gender: m
     plural: donns
     pronunciation: dɔn
-    meanings: { en: [damage, pity], de: [Schaden, schade], it: [danno, peccato], fr: [dégât, dommage] }
+    meanings: { en: [damage, too bad], de: [Schaden, schade], it: [danno, peccato], fr: [dégât, dommage] }
     sentence: Igl urezi ha fatg in grond donn en nies iert.
     sentenceMeanings:
       en: The thunderstorm did a lot of damage in our garden.
