@@ -12,6 +12,11 @@ words:
     plural: stizuns
     pronunciation: ʃtiˈtsun
     meanings: { en: [shop], de: [Laden, Geschäft], it: [negozio], fr: [magasin] }
+    hint:
+      en: the place where you buy things, not the business
+      de: der Ort, an dem man einkauft, nicht das Unternehmen
+      it: il locale dove si compra, non l'impresa
+      fr: le lieu où l'on fait ses achats
     sentence: La stizun dil vitg arva allas otg.
     sentenceMeanings:
       en: The village shop opens at eight.

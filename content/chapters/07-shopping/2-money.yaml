@@ -10,7 +10,7 @@ words:
     pos: noun
     gender: m
     pluralOnly: true
-    pronunciation: dəˈnɛrs
+    pronunciation: dəˈners
     meanings: { en: [money], de: [Geld], it: [soldi, denaro], fr: [argent] }
     hint:
       en: what you pay with
@@ -160,7 +160,7 @@ words:
       masculinePlural: custeivels
       femininePlural: custeivlas
       predicative: custeivels
-    meanings: { en: [valuable, precious, costly], de: [kostbar, wertvoll], it: [prezioso, costoso], fr: [précieux, coûteux] }
+    meanings: { en: [valuable, precious, costly], de: [kostbar, wertvoll, kostspielig], it: [prezioso, costoso], fr: [précieux, coûteux] }
     sentence: Miu aug ha in maletg fetg custeivel en stiva.
     sentenceMeanings:
       en: My uncle has a very valuable picture in the living room.
@@ -300,7 +300,7 @@ words:
     meanings: { en: [so much, so many], de: [so viel], it: [tanto], fr: [tant, autant] }
     sentence: Diesch francs per in te? Ton paghel jeu buc!
     sentenceMeanings:
-      en: Ten francs for a tea? I'm not paying so much!
+      en: Ten francs for a tea? I'm not paying that much!
       de: Zehn Franken für einen Tee? So viel zahle ich nicht!
       it: Dieci franchi per un tè? Non pago tanto!
       fr: Dix francs pour un thé ? Je ne paie pas autant !
@@ -324,7 +324,7 @@ words:
       participle: [tunschiu, tunschius, tunschida, tunschi, tunschidas]
       imperative: [tonscha, tunschei]
       gerund: tunschend
-    meanings: { en: [to be enough, to pass], de: [reichen, genügen], it: [bastare, porgere], fr: [suffire, tendre] }
+    meanings: { en: [to be enough, to hand], de: [reichen, genügen], it: [bastare, porgere], fr: [suffire, tendre] }
     sentence: Ils daners ston tonscher tochen la fin dil meins.
     sentenceMeanings:
       en: The money has to be enough until the end of the month.

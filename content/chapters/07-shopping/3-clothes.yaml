@@ -5,6 +5,30 @@ subtitles:
   it: I vestiti
   fr: Les vêtements
 words:
+  - id: vestgadira
+    headword: vestgadira
+    pos: noun
+    gender: f
+    pronunciation: vəʃtɕəˈdirə
+    meanings: { en: [clothes, clothing], de: [Kleidung, Kleider], it: [vestiti, abbigliamento], fr: [vêtements, habits] }
+    sentence: Mia vestgadira ha buca plaz en quella scaffa pintga.
+    sentenceMeanings:
+      en: My clothes don't fit in this small wardrobe.
+      de: Meine Kleider haben in diesem kleinen Schrank keinen Platz.
+      it: I miei vestiti non ci stanno in questo piccolo armadio.
+      fr: Mes vêtements ne tiennent pas dans cette petite armoire.
+    irregularNote:
+      en: "It is singular, like “clothing”: *la vestgadira ei nova*."
+      de: "Das Wort steht wie «Kleidung» in der Einzahl: *la vestgadira ei nova*."
+      it: "È singolare, come «abbigliamento»: *la vestgadira ei nova*."
+      fr: "Le mot s'emploie au singulier : *la vestgadira ei nova*."
+    phrases:
+      - rm: stizun da vestgadira
+        meanings:
+          en: clothes shop
+          de: Kleidergeschäft
+          it: negozio di abbigliamento
+          fr: magasin de vêtements
   - id: vestgiu
     headword: vestgiu
     pos: noun
@@ -12,6 +36,11 @@ words:
     plural: vestgius
     pronunciation: vəʃˈtɕiw
     meanings: { en: [dress, suit, garment], de: [Kleid, Anzug, Kleidungsstück], it: [vestito, abito], fr: [robe, costume, vêtement] }
+    hint:
+      en: for a woman or a man
+      de: für eine Frau oder einen Mann
+      it: da donna o da uomo
+      fr: pour une femme ou un homme
     sentence: Per las nozzas drova Anna in vestgiu niev.
     sentenceMeanings:
       en: Anna needs a new dress for the wedding.
@@ -201,7 +230,7 @@ words:
       it: Per pulire il gabinetto porto i guanti.
       fr: Pour nettoyer les toilettes, je porte des gants.
     evidence:
-      gender: "Model judgement: masculine like its cognates, Italian guanto and French gant. The reference has only a guess from the ending, which agrees."
+      gender: The learner's dictionary lists it in a masculine entry, in which only the Vallader word is marked as feminine.
   - id: tschenta
     headword: tschenta
     pos: noun
@@ -271,20 +300,6 @@ words:
       de: Die Grossmutter braucht Wolle, um einen Pullover zu stricken.
       it: Alla nonna serve della lana per fare un maglione.
       fr: Grand-mère a besoin de laine pour faire un pull.
-  - id: curom
-    headword: curom
-    pos: noun
-    gender: m
-    pronunciation: kuˈrɔm
-    meanings: { en: [leather], de: [Leder], it: [cuoio], fr: [cuir] }
-    sentence: Ein quels calzers propi da curom?
-    sentenceMeanings:
-      en: Are these shoes really made of leather?
-      de: Sind diese Schuhe wirklich aus Leder?
-      it: Queste scarpe sono davvero di cuoio?
-      fr: Ces chaussures sont-elles vraiment en cuir ?
-    evidence:
-      gender: The one corpus use with an article has the masculine article in and the masculine adjective satel.
 note:
   kind: culture
   titles:

@@ -202,6 +202,8 @@ words:
       de: Mit Rot und Blau kann man Violett machen.
       it: Con il rosso e il blu si può fare il viola.
       fr: Avec du rouge et du bleu, on peut faire du violet.
+    evidence:
+      forms: Pledari Grond and Hunspell have violeta. The learner's dictionary and news text (12) have violetta, which Hunspell rejects.
   - id: aur
     headword: aur
     pos: noun

@@ -69,6 +69,11 @@ words:
       femininePlural: schliatas
       predicative: schliats
     meanings: { en: [bad], de: [schlecht], it: [cattivo, scadente], fr: [mauvais] }
+    hint:
+      en: of poor quality, not nasty
+      de: von geringer Qualität, nicht böse
+      it: di bassa qualità, non malvagio
+      fr: de piètre qualité, pas méchant
     sentence: Quei latg ei vegls ed ha in schliet gust.
     sentenceMeanings:
       en: This milk is old and has a bad taste.
@@ -227,6 +232,11 @@ words:
       femininePlural: differentas
       predicative: differents
     meanings: { en: [different, various], de: [verschieden, unterschiedlich], it: [diverso, differente], fr: [différent] }
+    hint:
+      en: of things that are not alike
+      de: von Dingen, die sich nicht gleichen
+      it: di cose che non si somigliano
+      fr: pour des choses qui ne se ressemblent pas
     sentence: Linus, ti portas dus differents caltscheuls!
     sentenceForm: differents
     sentenceMeanings:

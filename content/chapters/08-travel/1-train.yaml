@@ -121,10 +121,10 @@ words:
     gender: m
     plural: binaris
     pronunciation: biˈnari
-    meanings: { en: [track, platform], de: [Gleis], it: [binario], fr: [voie] }
+    meanings: { en: [railway track, platform], de: [Gleis], it: [binario], fr: [voie] }
     sentence: Il tren per Mustér spetga sil binari dus.
     sentenceMeanings:
-      en: The train to Disentis is waiting on track two.
+      en: The train to Disentis is waiting at platform two.
       de: Der Zug nach Disentis wartet auf Gleis zwei.
       it: Il treno per Disentis aspetta sul binario due.
       fr: Le train pour Disentis attend sur la voie deux.
@@ -314,10 +314,10 @@ note:
     it: Il trenino rosso
     fr: Le train rouge
   body:
-    en: The red narrow-gauge trains of the Rhaetian Railway reached *Glion* (Ilanz) in 1903 and *Mustér* (Disentis) in 1912. Coming from *Cuera* (Chur), they follow the river through the *Ruinaulta*, the Rhine Gorge, beneath white cliffs where no road runs. At *Mustér* the Matterhorn Gotthard Railway takes over and climbs by cogwheel to the Oberalp Pass. At small stations trains stop only on request, so press the button in time.
-    de: Die roten Schmalspurzüge der Rhätischen Bahn erreichten *Glion* (Ilanz) 1903 und *Mustér* (Disentis) 1912. Von *Cuera* (Chur) her folgen sie dem Fluss durch die *Ruinaulta*, die Rheinschlucht, unter weissen Felswänden, wo keine Strasse verläuft. In *Mustér* übernimmt die Matterhorn Gotthard Bahn und klettert mit dem Zahnrad auf den Oberalppass. An kleinen Stationen hält der Zug nur auf Verlangen, drück also rechtzeitig den Knopf.
-    it: "I treni rossi a scartamento ridotto della Ferrovia retica raggiunsero *Glion* (Ilanz) nel 1903 e *Mustér* (Disentis) nel 1912. Da *Cuera* (Coira) seguono il fiume attraverso la *Ruinaulta*, le gole del Reno, sotto pareti bianche dove non passa nessuna strada. A *Mustér* subentra la Matterhorn Gotthard Bahn, che sale a cremagliera al passo dell'Oberalp. Nelle piccole stazioni la fermata è a richiesta: premi il pulsante in tempo."
-    fr: "Les trains rouges à voie étroite des Chemins de fer rhétiques ont atteint *Glion* (Ilanz) en 1903 et *Mustér* (Disentis) en 1912. Depuis *Cuera* (Coire), ils longent le fleuve dans la *Ruinaulta*, les gorges du Rhin, sous des falaises blanches où ne passe aucune route. À *Mustér*, le Matterhorn Gotthard Bahn prend le relais et grimpe à crémaillère au col de l'Oberalp. Aux petites gares, l'arrêt est sur demande : appuyez à temps sur le bouton."
+    en: The narrow-gauge Rhaetian Railway reached *Glion* (Ilanz) in 1903 and *Mustér* (Disentis) in 1912. Coming from *Cuera* (Chur), its red trains follow the river through the *Ruinaulta*, the Rhine Gorge, beneath white cliffs where no road runs. At *Mustér* the Matterhorn Gotthard Railway takes over and climbs by cogwheel to the Oberalp Pass. At small stations trains stop only on request, so press the button in time.
+    de: Die schmalspurige Rhätische Bahn erreichte *Glion* (Ilanz) 1903 und *Mustér* (Disentis) 1912. Von *Cuera* (Chur) her folgen ihre roten Züge dem Fluss durch die *Ruinaulta*, die Rheinschlucht, unter weissen Felswänden, wo keine Strasse verläuft. In *Mustér* übernimmt die Matterhorn Gotthard Bahn und klettert mit dem Zahnrad auf den Oberalppass. An kleinen Stationen hält der Zug nur auf Verlangen, drück also rechtzeitig den Knopf.
+    it: "La Ferrovia retica, a scartamento ridotto, raggiunse *Glion* (Ilanz) nel 1903 e *Mustér* (Disentis) nel 1912. Da *Cuera* (Coira) i suoi treni rossi seguono il fiume attraverso la *Ruinaulta*, le gole del Reno, sotto pareti bianche dove non passa nessuna strada. A *Mustér* subentra la Matterhorn Gotthard Bahn, che sale a cremagliera al passo dell'Oberalp. Nelle piccole stazioni la fermata è a richiesta: premi il pulsante in tempo."
+    fr: "Les Chemins de fer rhétiques, à voie étroite, ont atteint *Glion* (Ilanz) en 1903 et *Mustér* (Disentis) en 1912. Depuis *Cuera* (Coire), leurs trains rouges longent le fleuve dans la *Ruinaulta*, les gorges du Rhin, sous des falaises blanches où ne passe aucune route. À *Mustér*, le Matterhorn Gotthard Bahn prend le relais et grimpe à crémaillère au col de l'Oberalp. Aux petites gares, l'arrêt est sur demande : appuyez à temps sur le bouton."
   examples:
     - rm: Nus mein culla viafier tochen Mustér.
       meanings:

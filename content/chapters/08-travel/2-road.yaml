@@ -144,11 +144,16 @@ words:
       imperative: [carrescha, carrei]
       gerund: carrond
     meanings: { en: [to drive], de: [fahren], it: [guidare, circolare], fr: [rouler, conduire] }
+    hint:
+      en: only of a vehicle or its driver
+      de: nur vom Fahrzeug oder von der Person am Steuer
+      it: solo di un veicolo o di chi è al volante
+      fr: seulement pour un véhicule ou la personne au volant
     sentence: Tras il vitg ston ils autos carrar plaunsiu.
     sentenceMeanings:
       en: Cars have to drive slowly through the village.
       de: Durch das Dorf müssen die Autos langsam fahren.
-      it: Attraverso il paese le auto devono circolare lentamente.
+      it: Attraversando il paese, le auto devono circolare lentamente.
       fr: Dans le village, les voitures doivent rouler lentement.
     evidence:
       forms: The corpus has esser with the intransitive verb (ein carrai, ei carraus), 3 times against 1 for haver.
@@ -173,6 +178,11 @@ words:
       de: Darf ich das Auto vor Ihrem Haus parkieren?
       it: Posso parcheggiare l'auto davanti a casa Sua?
       fr: Puis-je garer la voiture devant votre maison ?
+    irregularNote:
+      en: "Both a long and a short stem are in use: *el parchescha* or *el parca*."
+      de: "Ein langer und ein kurzer Stamm sind gebräuchlich: *el parchescha* oder *el parca*."
+      it: "Si usano una radice lunga e una breve: *el parchescha* o *el parca*."
+      fr: "On emploie un radical long ou un radical court : *el parchescha* ou *el parca*."
     evidence:
       forms: Hunspell has both stems. News counts are parchescha 5 and parcheschan 3, against parca 3 and parcan 4.
   - id: sefermar
@@ -325,7 +335,7 @@ words:
           en: far away
           de: weit weg
           it: molto lontano
-          fr: au loin
+          fr: très loin
 note:
   kind: grammar
   titles:
@@ -335,19 +345,19 @@ note:
     fr: En train, en voiture, à pied
   body:
     en: |-
-      However you travel, the usual verb is *ir*. Add the vehicle with *cun*, which often joins the article: *cul*, *cugl*, *culla*. Without an article, the phrase names the activity: *ir cun auto* is to drive, *ir cun velo* to cycle. On foot is *a pei*.
+      However you travel, the usual verb is *ir*. Add the vehicle with *cun*, which often joins the article: *cul*, *cugl*, *culla*. The article can also be left out: *ir cun auto* is to go by car or to drive, *ir cun velo* to cycle. On foot is *a pei*.
 
       *Carrar* is for a vehicle on the move and the person at its wheel.
     de: |-
-      Ob du gehst oder fährst, das übliche Verb ist *ir*. Das Fahrzeug folgt mit *cun*, das oft mit dem Artikel verschmilzt: *cul*, *cugl*, *culla*. Ohne Artikel ist die Tätigkeit gemeint: *ir cun auto* heisst Auto fahren, *ir cun velo* Velo fahren. Zu Fuss heisst *a pei*.
+      Ob du gehst oder fährst, das übliche Verb ist *ir*. Das Fahrzeug folgt mit *cun*, das oft mit dem Artikel verschmilzt: *cul*, *cugl*, *culla*. Der Artikel kann auch wegfallen: *ir cun auto* heisst Auto fahren, *ir cun velo* Velo fahren. Zu Fuss heisst *a pei*.
 
       *Carrar* sagt man vom fahrenden Fahrzeug und von der Person am Steuer.
     it: |-
-      Comunque tu viaggi, il verbo abituale è *ir*. Il mezzo si aggiunge con *cun*, che spesso si fonde con l'articolo: *cul*, *cugl*, *culla*. Senza articolo si indica l'attività: *ir cun auto* è guidare, *ir cun velo* andare in bicicletta. A piedi si dice *a pei*.
+      Comunque tu viaggi, il verbo abituale è *ir*. Il mezzo si aggiunge con *cun*, che spesso si fonde con l'articolo: *cul*, *cugl*, *culla*. L'articolo si può anche omettere: *ir cun auto* è andare in auto o guidare, *ir cun velo* andare in bicicletta. A piedi si dice *a pei*.
 
       *Carrar* si usa per il veicolo in movimento e per chi è al volante.
     fr: |-
-      Quel que soit le moyen de transport, le verbe habituel est *ir*. Ajoutez le véhicule avec *cun*, qui fusionne souvent avec l'article : *cul*, *cugl*, *culla*. Sans article, on nomme l'activité : *ir cun auto*, c'est conduire, *ir cun velo*, faire du vélo. À pied se dit *a pei*.
+      Quel que soit le moyen de transport, le verbe habituel est *ir*. Ajoutez le véhicule avec *cun*, qui fusionne souvent avec l'article : *cul*, *cugl*, *culla*. L'article peut aussi tomber : *ir cun auto*, c'est aller en voiture ou conduire, *ir cun velo*, faire du vélo. À pied se dit *a pei*.
 
       *Carrar* s'emploie pour le véhicule qui roule et la personne au volant.
   table:

@@ -133,12 +133,12 @@ words:
       de: nicht weit weg
       it: non lontano
       fr: pas loin
-    sentence: La staziun ei fetg datier, mo duas minutas da cheu.
+    sentence: La staziun ei datier, mo duas minutas naven da cheu.
     sentenceMeanings:
-      en: The station is very near, only two minutes from here.
-      de: Der Bahnhof ist sehr nahe, nur zwei Minuten von hier.
-      it: La stazione è molto vicina, a soli due minuti da qui.
-      fr: La gare est tout près, à seulement deux minutes d'ici.
+      en: The station is close, only two minutes from here.
+      de: Der Bahnhof ist nahe, nur zwei Minuten von hier.
+      it: La stazione è vicina, a soli due minuti da qui.
+      fr: La gare est proche, à seulement deux minutes d'ici.
   - id: entuorn
     headword: entuorn
     pos: preposition
@@ -173,6 +173,11 @@ words:
     pos: preposition
     pronunciation: viərs
     meanings: { en: [towards], de: [in Richtung, gegen], it: [verso], fr: [vers] }
+    hint:
+      en: not the word that mainly means “against”
+      de: auf ein Ziel zu, nicht von einem Gegner
+      it: non la parola che significa soprattutto «contro»
+      fr: pas le mot qui signifie surtout « contre »
     sentence: Suandei quella via viers il Rein!
     sentenceMeanings:
       en: Follow this road towards the Rhine!

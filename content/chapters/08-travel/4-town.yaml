@@ -200,8 +200,8 @@ words:
     meanings: { en: [gate, door], de: [Tor, Tür], it: [portone, porta], fr: [portail, porte] }
     hint:
       en: a large one, of a town or a building
-      de: gross, an einer Stadt oder einem Gebäude
-      it: grande, di una città o di un edificio
+      de: grosser Eingang einer Stadt oder eines Gebäudes
+      it: grande ingresso di una città o di un edificio
       fr: grande entrée d'une ville ou d'un bâtiment
     sentence: Tras quella porta vegnis Vus el marcau vegl.
     sentenceMeanings:

@@ -67,7 +67,7 @@ words:
     sentenceMeanings:
       en: Two suitcases and three bags? That's too much luggage!
       de: Zwei Koffer und drei Taschen? Das ist zu viel Gepäck!
-      it: Due valigie e tre borse? È troppo bagaglio!
+      it: Due valigie e tre borse? Sono troppi bagagli!
       fr: Deux valises et trois sacs ? Ça fait trop de bagages !
   - id: passaport
     headword: passaport
