@@ -9,7 +9,7 @@ setting:
   en: Reto Caduff comes to hear how his son Linus is doing. The teacher, Barla, once taught Reto too.
   de: Reto Caduff will hören, wie es mit seinem Sohn Linus läuft. Bei der Lehrerin Barla ging er einst selbst zur Schule.
   it: Reto Caduff viene a sentire come va suo figlio Linus. Barla, la maestra, un tempo ha insegnato anche a lui.
-  fr: Reto Caduff vient prendre des nouvelles de son fils Linus. Barla, la maîtresse, a aussi été la sienne.
+  fr: Reto Caduff vient prendre des nouvelles de son fils Linus. Barla, l'institutrice, a eu autrefois Reto pour élève.
 lines:
   - speaker: Barla
     rm: Buna sera, signur Caduff! Prendei plaz.

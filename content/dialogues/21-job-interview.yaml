@@ -72,7 +72,7 @@ lines:
     meanings:
       en: As much as in Zurich. When could you start?
       de: So viel wie in Zürich. Wann könnten Sie anfangen?
-      it: Quanto a Zurigo. Quando potrebbe cominciare?
+      it: Tanto quanto a Zurigo. Quando potrebbe cominciare?
       fr: Autant qu'à Zurich. Quand pourriez-vous commencer ?
   - speaker: Curdin
     rm: Igl emprem da december, sche quei va per Vus.

@@ -207,12 +207,17 @@ words:
     plural: pupials
     pronunciation: puˈpi
     meanings: { en: [paper], de: [Papier], it: [carta], fr: [papier] }
-    sentence: Jeu drovel in fegl pupi per scriver ina brev.
+    hint:
+      en: the material you write on
+      de: das Material, auf das man schreibt
+      it: il materiale su cui si scrive
+      fr: la matière sur laquelle on écrit
+    sentence: Jeu drovel pupi ed in rispli per scriver ina brev.
     sentenceMeanings:
-      en: I need a sheet of paper to write a letter.
-      de: Ich brauche ein Blatt Papier, um einen Brief zu schreiben.
-      it: Mi serve un foglio di carta per scrivere una lettera.
-      fr: J'ai besoin d'une feuille de papier pour écrire une lettre.
+      en: I need paper and a pencil to write a letter.
+      de: Ich brauche Papier und einen Bleistift, um einen Brief zu schreiben.
+      it: Mi servono carta e matita per scrivere una lettera.
+      fr: J'ai besoin de papier et d'un crayon pour écrire une lettre.
     irregularNote:
       en: "In the plural, *-i* becomes *-ials*: *pupials*."
       de: "Im Plural wird *-i* zu *-ials*: *pupials*."

@@ -133,7 +133,7 @@ words:
       en: I know the words, but the grammar is difficult.
       de: Die Wörter kann ich, aber die Grammatik ist schwer.
       it: Le parole le so, ma la grammatica è difficile.
-      fr: Je sais les mots, mais la grammaire est difficile.
+      fr: Je connais les mots, mais la grammaire est difficile.
   - id: construcziun
     headword: construcziun
     pos: noun
@@ -338,7 +338,7 @@ note:
     it: A scuola in romancio
     fr: L'école en romanche
   body:
-    en: In the Romansh-speaking villages of the Surselva, kindergarten and primary school are run in Romansh. Children learn to read, write and do sums in Sursilvan, including those who speak German or Portuguese at home. German becomes a subject in the third year, and English in the fifth. At secondary school most lessons are in German, so pupils leave school fluent in both languages.
+    en: In the Romansh-speaking villages of the Surselva, kindergarten and primary school are run in Romansh. Children learn to read, write and do sums in Sursilvan, including those who speak German or Portuguese at home. German becomes a subject in the third year, and English in the fifth. At secondary school most lessons are in German, so pupils leave school fluent in both Romansh and German.
     de: In den romanischen Dörfern der Surselva werden Kindergarten und Primarschule auf Romanisch geführt. Die Kinder lernen auf Surselvisch lesen, schreiben und rechnen, auch jene, die zu Hause Deutsch oder Portugiesisch sprechen. In der dritten Klasse kommt Deutsch als Fach dazu, in der fünften Englisch. In der Oberstufe wird vorwiegend auf Deutsch unterrichtet, sodass die Jugendlichen die Schule zweisprachig verlassen.
     it: Nei villaggi romanci della Surselva la scuola dell'infanzia e la scuola elementare sono in romancio. I bambini imparano a leggere, scrivere e far di conto in sursilvano, anche quelli che a casa parlano tedesco o portoghese. In terza si aggiunge il tedesco come materia, in quinta l'inglese. Alle medie le lezioni sono per lo più in tedesco, così i ragazzi finiscono la scuola bilingui.
     fr: "Dans les villages romanches de la Surselva, l'école enfantine et l'école primaire se font en romanche. Les enfants apprennent à lire, à écrire et à calculer en sursilvan, même ceux qui parlent allemand ou portugais à la maison. L'allemand s'ajoute en troisième année primaire, l'anglais en cinquième. Au secondaire, la plupart des cours sont en allemand : les élèves quittent donc l'école bilingues."

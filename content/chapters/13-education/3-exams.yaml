@@ -97,7 +97,7 @@ words:
     pos: noun
     gender: f
     plural: sligiaziuns
-    pronunciation: ʒlidʑəˈtsjun
+    pronunciation: ʃlidʑəˈtsjun
     meanings: { en: [solution], de: [Lösung], it: [soluzione], fr: [solution] }
     sentence: Las sligiaziuns ein alla fin dil cudisch.
     sentenceForm: sligiaziuns
@@ -109,7 +109,7 @@ words:
   - id: sligiar
     headword: sligiar
     pos: verb
-    pronunciation: ʒliˈdʑar
+    pronunciation: ʃliˈdʑar
     auxiliary: haver
     forms:
       present: [sligel, sligias, sligia, sligein, sligeis, sligian]
@@ -238,7 +238,7 @@ words:
   - id: reussir
     headword: reussir
     pos: verb
-    pronunciation: rəuˈsir
+    pronunciation: reuˈsir
     auxiliary: esser
     forms:
       present: [reusseschel, reusseschas, reussescha, reussin, reussis, reusseschan]
@@ -256,6 +256,11 @@ words:
       de: Endlich ist es mir gelungen, das Problem zu lösen.
       it: Finalmente sono riuscito a risolvere il problema.
       fr: J'ai enfin réussi à résoudre le problème.
+    irregularNote:
+      en: "The subject is usually the thing achieved, and the person follows *a*: *quei reussescha a mi*, “I succeed in that”."
+      de: "Wie bei «gelingen» ist meist die Sache das Subjekt: *quei reussescha a mi*, «das gelingt mir»."
+      it: "Di solito il soggetto è la cosa che riesce: *quei reussescha a mi*, «questo mi riesce»."
+      fr: "Le sujet est d'ordinaire la chose réussie, et la personne suit *a* : *quei reussescha a mi*, « j'y parviens »."
   - id: dumignar
     headword: dumignar
     pos: verb
@@ -288,12 +293,12 @@ words:
     plural: breigias
     pronunciation: ˈbrɛjdʑə
     meanings: { en: [effort, trouble], de: [Mühe, Anstrengung], it: [fatica, sforzo], fr: [peine, effort] }
-    sentence: Jeu hai breigia da leger quels bustabs aschi pigns.
+    sentence: Jeu hai breigia da leger quels bustabs pigns.
     sentenceMeanings:
-      en: I have trouble reading these tiny letters.
-      de: Ich habe Mühe, diese winzigen Buchstaben zu lesen.
-      it: Faccio fatica a leggere queste lettere così piccole.
-      fr: J'ai de la peine à lire ces lettres si petites.
+      en: I have trouble reading these small letters.
+      de: Ich habe Mühe, diese kleinen Buchstaben zu lesen.
+      it: Faccio fatica a leggere queste lettere piccole.
+      fr: J'ai de la peine à lire ces petites lettres.
     phrases:
       - rm: cun breigia
         meanings:
@@ -306,7 +311,7 @@ words:
     pos: noun
     gender: m
     plural: puncts
-    pronunciation: punkt
+    pronunciation: puŋkt
     meanings: { en: [point, full stop], de: [Punkt], it: [punto], fr: [point] }
     sentence: Per mintga buna risposta dat ei dus puncts.
     sentenceForm: puncts

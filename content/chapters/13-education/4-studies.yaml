@@ -146,7 +146,7 @@ words:
     pos: noun
     gender: f
     plural: scienzias
-    pronunciation: ˈstsiəntsjə
+    pronunciation: stsiˈɛntsjə
     meanings: { en: [science], de: [Wissenschaft], it: [scienza], fr: [science] }
     sentence: Gnanc la scienzia sa declarar tut.
     sentenceMeanings:
@@ -171,7 +171,7 @@ words:
     pos: noun
     gender: f
     plural: historias
-    pronunciation: hiʃˈtɔrjə
+    pronunciation: iʃˈtɔrjə
     meanings: { en: [story, history], de: [Geschichte, Erzählung], it: [storia, racconto], fr: [histoire, récit] }
     sentence: Il tat raquintava adina la medema historia.
     sentenceMeanings:
@@ -179,6 +179,11 @@ words:
       de: Der Grossvater erzählte immer dieselbe Geschichte.
       it: Il nonno raccontava sempre la stessa storia.
       fr: Grand-père racontait toujours la même histoire.
+    irregularNote:
+      en: "The h is silent, yet the article is usually written in full: *la historia*."
+      de: "Das h ist stumm, doch der Artikel wird meist ausgeschrieben: *la historia*."
+      it: "La h è muta, ma di solito l'articolo si scrive per intero: *la historia*."
+      fr: "Le h est muet, mais l'article s'écrit d'ordinaire en entier : *la historia*."
   - id: interess
     headword: interess
     pos: noun
@@ -186,6 +191,11 @@ words:
     plural: interess
     pronunciation: intəˈrɛs
     meanings: { en: [interest], de: [Interesse], it: [interesse], fr: [intérêt] }
+    hint:
+      en: curiosity, not what a bank pays
+      de: Neugier oder Anliegen
+      it: la curiosità, non quello che paga la banca
+      fr: la curiosité, pas ce que verse la banque
     sentence: Ils students tedlavan cun grond interess.
     sentenceMeanings:
       en: The students were listening with great interest.
@@ -292,10 +302,10 @@ note:
     it: Lasciare la valle per studiare
     fr: Quitter la vallée pour étudier
   body:
-    en: The Benedictine abbey in *Mustér* runs a grammar school, where young people from the valley learn alongside boarders. Others go to the cantonal school in *Cuera*, the town where Romansh primary teachers also train. For a university degree, students leave the canton; Romansh itself can be studied in Zurich and Fribourg. Many take the train home on Friday evening, for the family, the choir or the band.
-    de: Das Benediktinerkloster in *Mustér* führt ein Gymnasium, in dem Jugendliche aus dem Tal zusammen mit Internatsschülern lernen. Andere besuchen die Kantonsschule in *Cuera*; in dieser Stadt werden auch die romanischen Primarlehrpersonen ausgebildet. Wer an die Universität will, verlässt den Kanton; Romanisch kann man in Zürich und Freiburg studieren. Viele fahren am Freitagabend mit dem Zug heim, zur Familie, zum Chor oder zur Dorfmusik.
-    it: L'abbazia benedettina di *Mustér* gestisce un liceo, dove i giovani della valle studiano insieme agli allievi del convitto. Altri frequentano la scuola cantonale di *Cuera*, la città in cui si formano anche i maestri romanci. Per l'università si lascia il cantone; il romancio si può studiare a Zurigo e a Friburgo. Il venerdì sera molti tornano a casa in treno, per la famiglia, il coro o la banda.
-    fr: L'abbaye bénédictine de *Mustér* dirige un lycée, où les jeunes de la vallée côtoient des internes. D'autres fréquentent l'école cantonale de *Cuera*, ville où se forment aussi les instituteurs romanches. Pour aller à l'université, il faut quitter le canton ; le romanche s'étudie à Zurich et à Fribourg. Le vendredi soir, beaucoup rentrent en train pour retrouver la famille, le chœur ou la fanfare.
+    en: The Benedictine abbey in *Mustér* runs a grammar school, where young people from the valley learn alongside boarders. Others go to the cantonal school in *Cuera*, the town where Romansh primary teachers also train. The canton has no university of its own; Romansh itself can be studied in Zurich and Fribourg. Many take the train home on Friday evening, for the family, the choir or the band.
+    de: Das Benediktinerkloster in *Mustér* führt ein Gymnasium, in dem Jugendliche aus dem Tal zusammen mit Internatsschülern lernen. Andere besuchen die Kantonsschule in *Cuera*; in dieser Stadt werden auch die romanischen Primarlehrpersonen ausgebildet. Eine eigene Universität hat der Kanton nicht; Romanisch kann man in Zürich und Freiburg studieren. Viele fahren am Freitagabend mit dem Zug heim, zur Familie, zum Chor oder zur Dorfmusik.
+    it: L'abbazia benedettina di *Mustér* gestisce un liceo, dove i giovani della valle studiano insieme agli allievi del convitto. Altri frequentano la scuola cantonale di *Cuera*, la città in cui si formano anche i maestri romanci. Il cantone non ha una propria università; il romancio si può studiare a Zurigo e a Friburgo. Il venerdì sera molti tornano a casa in treno, per la famiglia, il coro o la banda.
+    fr: L'abbaye bénédictine de *Mustér* dirige un lycée, où les jeunes de la vallée côtoient des internes. D'autres fréquentent l'école cantonale de *Cuera*, ville où se forment aussi les instituteurs romanches. Le canton n'a pas sa propre université ; le romanche s'étudie à Zurich et à Fribourg. Le vendredi soir, beaucoup rentrent en train pour retrouver la famille, le chœur ou la fanfare.
   examples:
     - rm: Miu bab mava a scola a Mustér.
       meanings:

@@ -80,7 +80,7 @@ words:
     sentenceForm: gruppas
     sentenceMeanings:
       en: The pupils were working in groups of four.
-      de: Die Schüler arbeiteten in Gruppen zu viert.
+      de: Die Schüler arbeiteten in Vierergruppen.
       it: Gli alunni lavoravano in gruppi di quattro.
       fr: Les élèves travaillaient par groupes de quatre.
   - id: giug

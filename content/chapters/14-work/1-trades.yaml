@@ -71,7 +71,7 @@ words:
       en: The workers in the tunnel are taking a break.
       de: Die Arbeiter im Tunnel machen eine Pause.
       it: Gli operai nella galleria fanno una pausa.
-      fr: Les ouvriers font une pause dans le tunnel.
+      fr: Les ouvriers du tunnel font une pause.
   - id: scrinari
     headword: scrinari
     pos: noun
@@ -88,6 +88,11 @@ words:
       de: Der Schreiner macht für uns einen Tisch aus Lärchenholz.
       it: Il falegname fa per noi un tavolo di larice.
       fr: Le menuisier nous fait une table en mélèze.
+    irregularNote:
+      en: The feminine, *scrinaria*, also means “joiner's workshop”.
+      de: Die weibliche Form *scrinaria* bedeutet auch «Schreinerei».
+      it: Il femminile, *scrinaria*, significa anche «falegnameria».
+      fr: Le féminin, *scrinaria*, signifie aussi « menuiserie ».
   - id: pictur
     headword: pictur
     pos: noun
@@ -104,6 +109,11 @@ words:
       de: Der Maler hat grüne Farbe auf der Nase.
       it: Il pittore ha del colore verde sul naso.
       fr: Le peintre a de la peinture verte sur le nez.
+    irregularNote:
+      en: The feminine, *pictura*, also means “painting”.
+      de: Die weibliche Form *pictura* bedeutet auch «Gemälde».
+      it: Il femminile, *pictura*, significa anche «dipinto».
+      fr: Le féminin, *pictura*, signifie aussi « tableau ».
   - id: mecanist
     headword: mecanist
     pos: noun
@@ -199,12 +209,12 @@ words:
       feminine: secretaria
       femininePlural: secretarias
     meanings: { en: [secretary], de: [Sekretär], it: [segretario], fr: [secrétaire] }
-    sentence: Il secretari scriva las brevs e rispunda al telefon.
+    sentence: Il secretari scriva brevs e telefonescha als clients.
     sentenceMeanings:
-      en: The secretary writes the letters and answers the phone.
-      de: Der Sekretär schreibt die Briefe und nimmt das Telefon ab.
-      it: Il segretario scrive le lettere e risponde al telefono.
-      fr: Le secrétaire écrit les lettres et répond au téléphone.
+      en: The secretary writes letters and phones the customers.
+      de: Der Sekretär schreibt Briefe und ruft die Kunden an.
+      it: Il segretario scrive lettere e telefona ai clienti.
+      fr: Le secrétaire écrit des lettres et téléphone aux clients.
   - id: selvicultur
     headword: selvicultur
     pos: noun
@@ -221,6 +231,11 @@ words:
       de: Der Förster kennt jeden Baum in seinem Wald.
       it: Il forestale conosce ogni albero del suo bosco.
       fr: Le garde forestier connaît chaque arbre de sa forêt.
+    irregularNote:
+      en: The feminine, *selvicultura*, also means “forestry”.
+      de: Die weibliche Form *selvicultura* bedeutet auch «Forstwirtschaft».
+      it: Il femminile, *selvicultura*, significa anche «selvicoltura».
+      fr: Le féminin, *selvicultura*, signifie aussi « sylviculture ».
   - id: uaffen
     headword: uaffen
     pos: noun

@@ -24,7 +24,7 @@ words:
       it: La segretaria è in ufficio fino alle cinque.
       fr: La secrétaire est au bureau jusqu'à cinq heures.
     phrases:
-      - rm: biro da viadis
+      - rm: biro da viadi
         meanings:
           en: travel agency
           de: Reisebüro
@@ -89,12 +89,12 @@ words:
       feminine: directura
       femininePlural: directuras
     meanings: { en: [director], de: [Direktor], it: [direttore], fr: [directeur] }
-    sentence: Il directur dil hotel vegn a salidar ils hosps.
+    sentence: In niev directur vegn a menar nies hotel.
     sentenceMeanings:
-      en: The director of the hotel will greet the guests.
-      de: Der Direktor des Hotels wird die Gäste begrüssen.
-      it: Il direttore dell'albergo saluterà gli ospiti.
-      fr: Le directeur de l'hôtel saluera les clients.
+      en: A new director will run our hotel.
+      de: Ein neuer Direktor wird unser Hotel führen.
+      it: Un nuovo direttore gestirà il nostro albergo.
+      fr: Un nouveau directeur gérera notre hôtel.
   - id: sesida
     headword: sesida
     pos: noun
@@ -225,7 +225,7 @@ words:
   - id: funcziunar
     headword: funcziunar
     pos: verb
-    pronunciation: funktsjuˈnar
+    pronunciation: fuŋktsjuˈnar
     auxiliary: haver
     forms:
       present: [funcziuneschel, funcziuneschas, funcziunescha, funcziunein, funcziuneis, funcziuneschan]

@@ -11,7 +11,7 @@ words:
     gender: f
     plural: plazzas
     pronunciation: ˈplatsə
-    meanings: { en: [job, position, square], de: [Stelle, Arbeitsplatz, Platz], it: [posto di lavoro, impiego, piazza], fr: [emploi, poste, place] }
+    meanings: { en: [job, position], de: [Stelle, Arbeitsplatz], it: [posto di lavoro, impiego], fr: [emploi, poste] }
     hint:
       en: the post you hold, not the work you do
       de: die Anstellung, nicht die Tätigkeit
@@ -177,13 +177,13 @@ words:
       imperative: [gudogna, gudignei]
       gerund: gudignond
     meanings: { en: [to earn, to win], de: [verdienen, gewinnen], it: [guadagnare, vincere], fr: [gagner] }
-    sentence: Con gudogna in emprendist per meins?
+    sentence: Con gudogna in emprendist igl emprem onn?
     sentenceForm: gudogna
     sentenceMeanings:
-      en: How much does an apprentice earn a month?
-      de: Wie viel verdient ein Lehrling im Monat?
-      it: Quanto guadagna al mese un apprendista?
-      fr: Combien un apprenti gagne-t-il par mois ?
+      en: How much does an apprentice earn in the first year?
+      de: Wie viel verdient ein Lehrling im ersten Jahr?
+      it: Quanto guadagna un apprendista il primo anno?
+      fr: Combien un apprenti gagne-t-il la première année ?
     irregularNote:
       en: "The stressed stem is *gudogn-*: *jeu gudognel*, but *nus gudignein*."
       de: "Der betonte Stamm lautet *gudogn-*: *jeu gudognel*, aber *nus gudignein*."

@@ -319,9 +319,9 @@ words:
     meanings: { en: [cooperation, collaboration], de: [Zusammenarbeit, Mitarbeit], it: [collaborazione], fr: [collaboration] }
     sentence: Cars collegas, engraziel per la buna collaboraziun!
     sentenceMeanings:
-      en: Dear colleagues, thank you for your excellent cooperation!
+      en: Dear colleagues, thank you for the good cooperation!
       de: Liebe Kollegen, danke für die gute Zusammenarbeit!
-      it: Cari colleghi, grazie per l'ottima collaborazione!
+      it: Cari colleghi, grazie per la buona collaborazione!
       fr: Chers collègues, merci pour cette bonne collaboration !
   - id: mied
     headword: mied
