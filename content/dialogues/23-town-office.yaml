@@ -6,18 +6,18 @@ titles:
   it: In cancelleria comunale
   fr: Au secrétariat communal
 setting:
-  en: Nina has just moved to Sumvitg and comes to register. Luregn, the clerk, is very pleased to see her.
-  de: Nina ist eben nach Sumvitg gezogen und will sich anmelden. Luregn, der Gemeindeschreiber, freut sich sehr über den Besuch.
-  it: Nina si è appena trasferita a Sumvitg e viene a registrarsi. Luregn, il segretario comunale, è molto contento di vederla.
-  fr: Nina vient de s'installer à Sumvitg et passe s'inscrire. Luregn, le secrétaire communal, est ravi de la voir.
+  en: Nina has just moved to the village and comes to register. Luregn, the clerk, is very pleased to see her.
+  de: Nina ist eben ins Dorf gezogen und will sich anmelden. Luregn, der Gemeindeschreiber, freut sich sehr über den Besuch.
+  it: Nina si è appena trasferita in paese e viene a registrarsi. Luregn, il segretario comunale, è molto contento di vederla.
+  fr: Nina vient de s'installer au village et passe s'inscrire. Luregn, le secrétaire communal, est ravi de la voir.
 lines:
   - speaker: Nina
-    rm: Bien di! Jeu hai dapi gliendisdis miu domicil a Sumvitg.
+    rm: Bien di! Jeu hai dapi gliendisdis miu domicil cheu el vitg.
     meanings:
-      en: Hello! I have been resident in Sumvitg since Monday.
-      de: Guten Tag! Ich habe seit Montag meinen Wohnsitz in Sumvitg.
-      it: Buongiorno! Da lunedì ho il domicilio a Sumvitg.
-      fr: Bonjour ! J'ai mon domicile à Sumvitg depuis lundi.
+      en: Hello! I have been resident here in the village since Monday.
+      de: Guten Tag! Ich habe seit Montag meinen Wohnsitz hier im Dorf.
+      it: Buongiorno! Da lunedì ho il domicilio qui in paese.
+      fr: Bonjour ! J'ai mon domicile ici, au village, depuis lundi.
   - speaker: Luregn
     rm: Beinvegni en nossa vischnaunca! Vies num e Vossa schlatteina, per plascher?
     meanings:

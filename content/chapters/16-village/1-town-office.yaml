@@ -61,7 +61,7 @@ words:
     gender: m
     plural: uffecis
     pronunciation: uˈfetsi
-    meanings: { en: [public office, authority], de: [Amt, Behörde], it: [carica, ufficio pubblico], fr: [fonction, office] }
+    meanings: { en: [public office, department], de: [Amt, Dienststelle], it: [carica, ufficio pubblico], fr: [fonction, office] }
     sentence: La presidenta ei dapi otg onns en uffeci.
     sentenceMeanings:
       en: The president has been in office for eight years.
@@ -102,12 +102,19 @@ words:
       de: Die fünf Mitglieder des Vorstands haben heute eine Sitzung.
       it: I cinque membri del comitato direttivo oggi hanno una seduta.
       fr: Les cinq membres du comité directeur ont une séance aujourd'hui.
+    phrases:
+      - rm: suprastonza communala
+        meanings:
+          en: municipal executive
+          de: Gemeindevorstand
+          it: municipio
+          fr: exécutif communal
   - id: habitont
     headword: habitont
     pos: noun
     gender: m
     plural: habitonts
-    pronunciation: həbiˈtɔnt
+    pronunciation: əbiˈtɔnt
     forms:
       feminine: habitonta
       femininePlural: habitontas
@@ -193,7 +200,7 @@ words:
     gender: f
     plural: schlatteinas
     pronunciation: ʃləˈtɛjnə
-    meanings: { en: [surname, family line], de: [Familienname, Stamm], it: [cognome, stirpe], fr: [nom de famille, lignée] }
+    meanings: { en: [surname, family line, gender], de: [Familienname, Stamm, Geschlecht], it: [cognome, stirpe, sesso], fr: [nom de famille, lignée, sexe] }
     sentence: Miu num ei Anna, mia schlatteina ei Derungs.
     sentenceMeanings:
       en: My name is Anna, my surname is Derungs.
@@ -222,7 +229,7 @@ words:
           fr: récolter des signatures
     evidence:
       meaning: The corpus has "rimnar suttascripziuns" 3 times, once against a project after a municipal assembly.
-      gender: No article in the corpus. Every other noun in -ziun in this chapter is feminine by its articles (populaziun 19 of 19, votaziun 7 of 7).
+      gender: No article in the corpus. All 124 nouns in -ziun whose gender the corpus articles settle are feminine.
   - id: taglia
     headword: taglia
     pos: noun
@@ -314,19 +321,19 @@ note:
     en: |-
       *Ins* means “one”, “people” or a general “you”, and it is far more everyday than English “one”. It takes the same verb form as *el*: *ins sa*, *ins paga*.
 
-      In a question, or when something else opens the sentence, *ins* follows the verb. The verb then gains a linking *-n*: *san ins*, *pagan ins*. It looks like a plural, but the meaning stays the same.
+      In a question, or when something else opens the sentence, *ins* follows the verb. A present form ending in a vowel then gains a linking *-n*: *san ins*, *pagan ins*. It looks like a plural, but the meaning stays the same.
     de: |-
       *Ins* heisst «man» und wird genauso oft gebraucht. Das Verb hat dieselbe Form wie bei *el*: *ins sa*, *ins paga*.
 
-      In der Frage oder wenn etwas anderes den Satz eröffnet, steht *ins* wie im Deutschen nach dem Verb. Das Verb erhält dann ein verbindendes *-n*: *san ins*, *pagan ins*. Das sieht aus wie ein Plural, die Bedeutung bleibt aber gleich.
+      In der Frage oder wenn etwas anderes den Satz eröffnet, steht *ins* wie im Deutschen nach dem Verb. Endet die Präsensform auf einen Vokal, erhält sie dann ein verbindendes *-n*: *san ins*, *pagan ins*. Das sieht aus wie ein Plural, die Bedeutung bleibt aber gleich.
     it: |-
       *Ins* corrisponde al «si» impersonale, ma è un vero soggetto. Il verbo ha la stessa forma che con *el*: *ins sa*, *ins paga*.
 
-      Nelle domande, o quando la frase comincia con un altro elemento, *ins* segue il verbo. Il verbo prende allora una *-n* di collegamento: *san ins*, *pagan ins*. Sembra un plurale, ma il significato non cambia.
+      Nelle domande, o quando la frase comincia con un altro elemento, *ins* segue il verbo. Se al presente finisce in vocale, il verbo prende allora una *-n* di collegamento: *san ins*, *pagan ins*. Sembra un plurale, ma il significato non cambia.
     fr: |-
       *Ins* correspond à « on » au sens général. Le verbe a la même forme qu'avec *el* : *ins sa*, *ins paga*.
 
-      Dans une question, ou quand un autre élément ouvre la phrase, *ins* suit le verbe. Celui-ci prend alors un *-n* de liaison, un peu comme le t de « va-t-on » : *san ins*, *pagan ins*. On dirait un pluriel, mais le sens ne change pas.
+      Dans une question, ou quand un autre élément ouvre la phrase, *ins* suit le verbe. S'il finit par une voyelle au présent, celui-ci prend alors un *-n* de liaison, un peu comme le t de « va-t-on » : *san ins*, *pagan ins*. On dirait un pluriel, mais le sens ne change pas.
   table:
     header:
       - en: Before the verb
@@ -342,6 +349,7 @@ note:
       - [ins sa, san ins]
       - [ins sto, ston ins]
       - [ins scriva, scrivan ins]
+      - [ins vul, vul ins]
   examples:
     - rm: Ins sa pagar cheu.
       meanings:

@@ -151,11 +151,11 @@ words:
       imperative: [constatescha, constatei]
       gerund: constatond
     meanings: { en: [to establish, to note], de: [feststellen], it: [constatare], fr: [constater] }
-    sentence: Il mecanist ha constatau ch'ei maunchi mo benzin.
+    sentence: Il mecanist ha constatau ch'ei muncava mo benzin.
     sentenceForm: constatau
     sentenceMeanings:
       en: The mechanic established that all it lacked was petrol.
-      de: Der Mechaniker hat festgestellt, es fehle nur Benzin.
+      de: Der Mechaniker hat festgestellt, dass nur Benzin fehlte.
       it: Il meccanico ha constatato che mancava solo la benzina.
       fr: Le mécanicien a constaté qu'il ne manquait que de l'essence.
   - id: diember
@@ -393,7 +393,7 @@ note:
       - [saver, sappi, sappien]
       - [stuer, stoppi, stoppien]
   examples:
-    - rm: Ella di ch'ella hagi negin temps.
+    - rm: Ella di ch'ella hagi buca peda.
       meanings:
         en: She says that she has no time.
         de: Sie sagt, sie habe keine Zeit.

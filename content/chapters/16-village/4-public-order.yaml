@@ -129,12 +129,12 @@ words:
     plural: perdetgas
     pronunciation: pərˈdetɕə
     meanings: { en: [witness], de: [Zeuge, Zeugin], it: [testimone], fr: [témoin] }
-    sentence: Ina perdetga ha viu igl accident dalla finiastra.
+    sentence: La polizia tscherca ina perdetga che ha viu igl accident.
     sentenceMeanings:
-      en: A witness saw the accident from the window.
-      de: Ein Zeuge hat den Unfall vom Fenster aus gesehen.
-      it: Un testimone ha visto l'incidente dalla finestra.
-      fr: Un témoin a vu l'accident depuis la fenêtre.
+      en: The police are looking for a witness who saw the accident.
+      de: Die Polizei sucht einen Zeugen, der den Unfall gesehen hat.
+      it: La polizia cerca un testimone che ha visto l'incidente.
+      fr: La police cherche un témoin qui a vu l'accident.
     phrases:
       - rm: dar perdetga
         meanings:

@@ -77,6 +77,13 @@ words:
       de: im Turm, nicht an der Kuh
       it: nel campanile, non al collo della mucca
       fr: dans le clocher, pas au cou d'une vache
+    phrases:
+      - rm: tuccar ils zenns
+        meanings:
+          en: to ring the bells
+          de: die Glocken läuten
+          it: suonare le campane
+          fr: sonner les cloches
     evidence:
       meaning: The plural "zenns" is glossed "bell; Glocke, Kirchglocke"; the corpus has "il zenn dalla baselgia".
   - id: plevon
@@ -337,7 +344,7 @@ note:
     it: Un paese che si governa da sé
     fr: Un village qui se gouverne lui-même
   body:
-    en: 'In much of the Surselva, voters still settle the budget and the tax rate in person, at the *radunonza communala*. A *vischnaunca* may now take in many a *vitg*: eight municipalities merged into Lumnezia in 2013, and thirteen into Ilanz/Glion in 2014. Each village keeps its own life through its parish and clubs, from the choir to the band. Joining an *uniun* is the quickest way to hear Romansh every week.'
+    en: 'In much of the Surselva, voters still settle the budget and the tax rate in person, at the *radunonza communala*. Today a *vischnaunca* often includes more than one *vitg*: eight municipalities merged into Lumnezia in 2013, and thirteen into Ilanz/Glion in 2014. Each village keeps its own life through its parish and clubs, from the choir to the band. Join an *uniun* and you will hear Romansh every week.'
     de: 'In weiten Teilen der Surselva beschliessen die Stimmberechtigten Budget und Steuerfuss noch persönlich, an der *radunonza communala*. Eine *vischnaunca* umfasst heute oft mehr als ein *vitg*: 2013 schlossen sich acht Gemeinden zu Lumnezia zusammen, 2014 dreizehn zu Ilanz/Glion. Sein eigenes Leben behält jedes Dorf dank Pfarrei und Vereinen, vom Chor bis zur Musikgesellschaft. Tritt einer *uniun* bei, und du hörst jede Woche Romanisch.'
     it: 'In gran parte della Surselva i cittadini decidono ancora di persona preventivo e imposte, alla *radunonza communala*. Oggi una *vischnaunca* comprende spesso più di un *vitg*: nel 2013 otto comuni si sono uniti in quello di Lumnezia, nel 2014 tredici in quello di Ilanz/Glion. Ogni paese conserva una vita propria grazie alla parrocchia e alle associazioni, dal coro alla banda. Entra in una *uniun* e sentirai il romancio ogni settimana.'
     fr: "Dans une grande partie de la Surselva, les citoyens votent encore en personne le budget et l'impôt, à la *radunonza communala*. Une *vischnaunca* compte souvent plus d'un *vitg* : huit communes ont formé Lumnezia en 2013, et treize Ilanz/Glion en 2014. Chaque village garde sa vie propre grâce à sa paroisse et à ses sociétés, du chœur à la fanfare. Entrez dans une *uniun* : vous entendrez du romanche chaque semaine."

@@ -68,7 +68,7 @@ words:
     sentenceMeanings:
       en: The bells are ringing; Mass begins soon.
       de: Die Glocken läuten, die Messe beginnt bald.
-      it: Suonano le campane, la messa comincia presto.
+      it: Suonano le campane, la messa comincia tra poco.
       fr: Les cloches sonnent, la messe commence bientôt.
     phrases:
       - rm: ir a messa
@@ -200,7 +200,7 @@ words:
       en: The young men parade like soldiers in front of the church.
       de: Die jungen Männer halten vor der Kirche Parade wie Soldaten.
       it: I giovani sfilano in parata come soldati davanti alla chiesa.
-      fr: Les jeunes gens font la parade comme des soldats devant l'église.
+      fr: Les jeunes gens paradent comme des soldats devant l'église.
   - id: serender
     headword: serender
     pos: verb
@@ -357,7 +357,7 @@ note:
         en: The young men parade at the patron saint's feast.
         de: Die jungen Männer halten am Kirchweihfest Parade.
         it: I giovani sfilano in parata per la festa patronale.
-        fr: Les jeunes gens font la parade à la fête patronale.
+        fr: Les jeunes gens paradent à la fête patronale.
     - rm: Vegns ti a casa da Pastgas?
       meanings:
         en: Are you coming home at Easter?

@@ -54,12 +54,12 @@ words:
     plural: andutgels
     pronunciation: ənˈdutɕəl
     meanings: { en: [dried sausage], de: [Salsiz], it: [salametto], fr: [saucisson sec] }
-    sentence: Per marenda taglia il catschadur in toc andutgel.
+    sentence: Da marenda taglia il catschadur in toc andutgel.
     sentenceMeanings:
-      en: For a snack the hunter cuts a piece of dried sausage.
-      de: Zum Zvieri schneidet der Jäger ein Stück Salsiz ab.
-      it: Per merenda il cacciatore taglia un pezzo di salametto.
-      fr: Pour le goûter, le chasseur coupe un morceau de saucisson sec.
+      en: At snack time the hunter cuts a piece of dried sausage.
+      de: Beim Zvieri schneidet der Jäger ein Stück Salsiz ab.
+      it: A merenda il cacciatore taglia un pezzo di salametto.
+      fr: Au goûter, le chasseur coupe un morceau de saucisson sec.
   - id: pulenta
     headword: pulenta
     pos: noun
@@ -227,19 +227,23 @@ words:
       fr: À la désalpe, les vaches reviennent avec des fleurs sur la tête.
     evidence:
       meaning: Glossed "Alpentladung"; 5 corpus uses, all of the end of the alp summer.
-  - id: cristal
-    headword: cristal
+  - id: cristalla
+    headword: cristalla
     pos: noun
-    gender: m
-    plural: cristals
-    pronunciation: kriʃˈtal
-    meanings: { en: [crystal], de: [Kristall, Bergkristall], it: [cristallo], fr: [cristal] }
-    sentence: Miu aug ha anflau in cristal clar sco aua.
+    gender: f
+    plural: cristallas
+    pronunciation: kriʃˈtalə
+    meanings: { en: [crystal, rock crystal], de: [Kristall, Bergkristall], it: [cristallo, cristallo di rocca], fr: [cristal, cristal de roche] }
+    sentence: Miu aug ha anflau ina cristalla clara sco aua.
     sentenceMeanings:
       en: My uncle found a crystal as clear as water.
       de: Mein Onkel hat einen Kristall gefunden, klar wie Wasser.
       it: Mio zio ha trovato un cristallo limpido come l'acqua.
       fr: Mon oncle a trouvé un cristal clair comme de l'eau.
+    evidence:
+      headword: News counts of 60 and 299 for cristalla and cristallas, against 34 and 25 for cristal and cristals.
+      gender: The corpus has "bialas cristallas" and "cristallas tarlischontas".
+      meaning: The learner's dictionary lists cristalla under cristal, "crystal; Kristall, Bergkristall". The corpus has cristallas for minerals and cristals only for snow.
   - id: tiba
     headword: tiba
     pos: noun
@@ -272,8 +276,10 @@ words:
     sentenceMeanings:
       en: This cheese comes from an alp in the Lumnezia.
       de: Dieser Käse stammt von einer Alp im Lugnez.
-      it: Questo formaggio proviene da un alpe della Lumnezia.
+      it: Questo formaggio proviene da un alpeggio della Lumnezia.
       fr: Ce fromage provient d'un alpage de la Lumnezia.
+    evidence:
+      forms: The one perfect in the corpus has esser ("ein ... derivai"). The news counts have only agreeing participles (derivaus 4, derivai 11, derivadas 3) and no derivau.
   - id: survir
     headword: survir
     pos: verb

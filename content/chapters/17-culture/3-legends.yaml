@@ -139,7 +139,7 @@ words:
     sentence: Dil vegl casti resta oz mo ina tuor.
     sentenceMeanings:
       en: Today only a tower remains of the old castle.
-      de: Von der alten Burg bleibt heute nur ein Turm.
+      de: Von der alten Burg ist heute nur noch ein Turm übrig.
       it: Del vecchio castello oggi resta solo una torre.
       fr: Du vieux château, il ne reste aujourd'hui qu'une tour.
     irregularNote:

@@ -71,11 +71,11 @@ words:
     plural: cardientschas
     pronunciation: kərˈdiəntʃə
     meanings: { en: [faith, belief], de: [Glaube], it: [fede, credenza], fr: [foi, croyance] }
-    sentence: Las biaras capluttas dattan perdetga d'ina ferma cardientscha.
+    sentence: Las numerusas capluttas dattan perdetga d'ina ferma cardientscha.
     sentenceMeanings:
-      en: The many chapels bear witness to a strong faith.
-      de: Die vielen Kapellen zeugen von einem starken Glauben.
-      it: Le molte cappelle testimoniano una fede salda.
+      en: The numerous chapels bear witness to a strong faith.
+      de: Die zahlreichen Kapellen zeugen von einem starken Glauben.
+      it: Le numerose cappelle testimoniano una fede salda.
       fr: Les nombreuses chapelles témoignent d'une foi solide.
     phrases:
       - rm: cardientscha blaua
@@ -123,13 +123,16 @@ words:
     gender: m
     plural: mistrals
     pronunciation: miʃˈtral
+    forms:
+      feminine: mistrala
+      femininePlural: mistralas
     meanings: { en: [district president], de: [Landammann], it: [landamano, presidente di circolo], fr: [landamman, président de cercle] }
-    sentence: Il mistral dalla Cadi purtava in manti tgietschen.
+    sentence: Antruras menava il mistral il cumin e la dertgira.
     sentenceMeanings:
-      en: The district president of the Cadi wore a red cloak.
-      de: Der Landammann der Cadi trug einen roten Mantel.
-      it: Il landamano della Cadi portava un mantello rosso.
-      fr: Le landamman de la Cadi portait un manteau rouge.
+      en: In the past the district president headed the district and the court.
+      de: Früher leitete der Landammann den Kreis und das Gericht.
+      it: Un tempo il landamano dirigeva il circolo e il tribunale.
+      fr: Autrefois, le landamman dirigeait le cercle et le tribunal.
     evidence:
       meaning: Glossed "president of a district administration and district court"; "il mistral regent" is glossed "der regierende, amtierende Landammann".
   - id: ischi
@@ -241,7 +244,7 @@ words:
   - id: grischun
     headword: grischun
     pos: adjective
-    pronunciation: ˈɡriʒun
+    pronunciation: ɡriˈʒun
     forms:
       feminine: grischuna
       masculinePlural: grischuns
@@ -341,10 +344,10 @@ note:
     it: Sotto l'acero di Trun
     fr: Sous l'érable de Trun
   body:
-    en: The Benedictine monastery of Disentis, founded around 700, gave *Mustér* its name and long ruled the *Cadi*. In 1424 its abbot, local lords and the communities swore the *Ligia Grischa* at Trun, by tradition under a maple. This Grey League later joined two other leagues and gave Graubünden its name. A storm felled the tree in 1870; its trunk is kept in the museum at Trun.
-    de: Das um 700 gegründete Benediktinerkloster Disentis gab *Mustér* den Namen und herrschte lange über die *Cadi*. 1424 beschworen sein Abt, Adelige und die Gemeinden in Trun die *Ligia Grischa*, der Überlieferung nach unter einem Ahorn. Dieser Graue Bund verband sich später mit zwei weiteren Bünden und gab Graubünden den Namen. 1870 fällte ein Sturm den Baum; sein Stamm wird im Museum in Trun aufbewahrt.
-    it: Il monastero benedettino di Disentis, fondato intorno al 700, diede il nome a *Mustér* e governò a lungo la *Cadi*. Nel 1424 l'abate, i signori locali e i comuni giurarono a Trun la *Ligia Grischa*, secondo la tradizione sotto un acero. Questa Lega Grigia si unì poi ad altre due leghe e diede il nome ai Grigioni. Nel 1870 una tempesta abbatté l'albero; il tronco è conservato nel museo di Trun.
-    fr: Le monastère bénédictin de Disentis, fondé vers 700, a donné son nom à *Mustér* et longtemps gouverné la *Cadi*. En 1424, son abbé, des seigneurs et les communes ont juré à Trun la *Ligia Grischa*, sous un érable selon la tradition. Cette Ligue grise, alliée ensuite à deux autres, a donné son nom aux Grisons. Une tempête a abattu l'arbre en 1870 ; son tronc est conservé au musée de Trun.
+    en: The Benedictine monastery of Disentis, founded around 700, gave *Mustér* its name and long ruled the *Cadi*. In 1424 its abbot, local lords and the communities swore the *Ligia Grischa* at Trun, by tradition under a maple. This Grey League later joined two other leagues and gave Graubünden its name. A storm felled the tree in 1870; its stump is kept in the museum at Trun.
+    de: Das um 700 gegründete Benediktinerkloster Disentis gab *Mustér* den Namen und herrschte lange über die *Cadi*. 1424 beschworen sein Abt, Adelige und die Gemeinden in Trun die *Ligia Grischa*, der Überlieferung nach unter einem Ahorn. Dieser Graue Bund verband sich später mit zwei weiteren Bünden und gab Graubünden den Namen. 1870 fällte ein Sturm den Baum; sein Strunk wird im Museum in Trun aufbewahrt.
+    it: Il monastero benedettino di Disentis, fondato intorno al 700, diede il nome a *Mustér* e governò a lungo la *Cadi*. Nel 1424 l'abate, i signori locali e i comuni giurarono a Trun la *Ligia Grischa*, secondo la tradizione sotto un acero. Questa Lega Grigia si unì poi ad altre due leghe e diede il nome ai Grigioni. Nel 1870 una tempesta abbatté l'albero; il ceppo è conservato nel museo di Trun.
+    fr: Le monastère bénédictin de Disentis, fondé vers 700, a donné son nom à *Mustér* et longtemps gouverné la *Cadi*. En 1424, son abbé, des seigneurs et les communes ont juré à Trun la *Ligia Grischa*, sous un érable selon la tradition. Cette Ligue grise, alliée ensuite à deux autres, a donné son nom aux Grisons. Une tempête a abattu l'arbre en 1870 ; sa souche est conservée au musée de Trun.
   examples:
     - rm: Els han engirau sut igl ischi da Trun.
       meanings:

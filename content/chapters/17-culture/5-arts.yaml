@@ -135,7 +135,7 @@ words:
     sentenceMeanings:
       en: This evening the writer is reading from her new novel.
       de: Die Schriftstellerin liest heute Abend aus ihrem neuen Roman.
-      it: Stasera la scrittrice legge dal suo nuovo romanzo.
+      it: Stasera la scrittrice legge brani del suo nuovo romanzo.
       fr: Ce soir, l'écrivaine lit des extraits de son nouveau roman.
   - id: cumponist
     headword: cumponist
@@ -321,7 +321,7 @@ note:
     en: New words from words you know
     de: Neue Wörter aus bekannten
     it: Parole nuove da parole note
-    fr: Des mots nouveaux à partir des vôtres
+    fr: Des mots nouveaux à partir de mots connus
   body:
     en: |-
       A few endings unlock many words beyond this course. *-ziun* makes a noun from a verb and *-tad* from an adjective, like “-tion” and “-ty”; both are feminine. *-ist* and *-dur* name the person who does something. *-al* makes an adjective, and *-mein* an adverb, like “-ly”. In front of a verb, *se-* turns the action back on its subject.
