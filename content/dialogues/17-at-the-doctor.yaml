@@ -65,8 +65,8 @@ lines:
     meanings:
       en: That too! My belly, my nose, everything hurts. Help me!
       de: Auch! Der Bauch, die Nase, alles tut weh. Helfen Sie mir!
-      it: Anche! La pancia, il naso, fa male tutto. Mi aiuti!
-      fr: Aussi ! Le ventre, le nez, tout fait mal. Aidez-moi !
+      it: Anche lì! La pancia, il naso, fa male tutto. Mi aiuti!
+      fr: Là aussi ! Le ventre, le nez, tout fait mal. Aidez-moi !
   - speaker: Martina
     rm: Dei a mi Vies maun. Tgei ei schabegiau ier?
     meanings:

@@ -97,12 +97,12 @@ words:
       de: im Mund
       it: in bocca, non un idioma
       fr: dans la bouche, pas un idiome
-    sentence: Mumma, Linus muossa a mi la lieunga!
+    sentence: Mumma, Linus tegn puspei ora la lieunga!
     sentenceMeanings:
-      en: Mum, Linus is sticking his tongue out at me!
-      de: Mama, Linus streckt mir die Zunge heraus!
-      it: Mamma, Linus mi mostra la lingua!
-      fr: Maman, Linus me tire la langue !
+      en: Mum, Linus is sticking his tongue out again!
+      de: Mama, Linus streckt wieder die Zunge heraus!
+      it: Mamma, Linus tira di nuovo fuori la lingua!
+      fr: Maman, Linus tire encore la langue !
   - id: cavegl
     headword: cavegl
     pos: noun

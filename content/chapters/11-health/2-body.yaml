@@ -114,12 +114,19 @@ words:
       it: Davanti a casa la neve arriva al ginocchio.
       fr: Devant la maison, la neige arrive au genou.
     irregularNote:
-      en: For both knees, people mostly say *la schanuglia* or the feminine plural *schanuglias*.
-      de: Für beide Knie sagt man meist *la schanuglia* oder den weiblichen Plural *schanuglias*.
-      it: Per le due ginocchia si usa di solito *la schanuglia* o il femminile plurale *schanuglias*.
-      fr: Pour les deux genoux, on emploie surtout *la schanuglia* ou le féminin pluriel *schanuglias*.
+      en: Both knees together are *la schanuglia*, a feminine singular. The plural *schanugls* is rare.
+      de: Beide Knie zusammen heissen *la schanuglia*, eine weibliche Einzahl. Der Plural *schanugls* ist selten.
+      it: Le due ginocchia insieme sono *la schanuglia*, un femminile singolare. Il plurale *schanugls* è raro.
+      fr: Les deux genoux ensemble se disent *la schanuglia*, un féminin singulier. Le pluriel *schanugls* est rare.
+    phrases:
+      - rm: en schanuglias
+        meanings:
+          en: on one's knees
+          de: auf den Knien
+          it: in ginocchio
+          fr: à genoux
     evidence:
-      plural: The masculine plural schanugls occurs 3 times in the frequency list, against 108 for schanuglia and 139 for schanuglias.
+      plural: The dictionary gives schanugls (news count 3) and schanuglias (139), but every corpus line with schanuglias refers to kneeling. For the two knees the corpus has la schanuglia (108).
   - id: pei
     headword: pei
     pos: noun
@@ -173,7 +180,7 @@ words:
     plural: venters
     pronunciation: ˈvɛntər
     meanings: { en: [belly, tummy], de: [Bauch], it: [pancia, ventre], fr: [ventre] }
-    sentence: Dormas ti sil dies ni sil venter?
+    sentence: Dormas ti en dies ni en venter?
     sentenceMeanings:
       en: Do you sleep on your back or on your tummy?
       de: Schläfst du auf dem Rücken oder auf dem Bauch?
@@ -304,7 +311,7 @@ words:
       participle: [tuccau, tuccaus, tuccada, tuccai, tuccadas]
       imperative: [tucca, tuchei]
       gerund: tuccond
-    meanings: { en: [to touch, to hit], de: [berühren, treffen], it: [toccare, colpire], fr: [toucher, atteindre] }
+    meanings: { en: [to touch, to affect], de: [berühren, treffen], it: [toccare, colpire], fr: [toucher, atteindre] }
     sentence: Tucca buca la pegna, ella ei fetg caulda!
     sentenceForm: tucca
     sentenceMeanings:
@@ -315,7 +322,7 @@ words:
   - id: muentar
     headword: muentar
     pos: verb
-    pronunciation: mwɛnˈtar
+    pronunciation: mwənˈtar
     auxiliary: haver
     forms:
       present: [muentel, muentas, muenta, muentein, muenteis, muentan]

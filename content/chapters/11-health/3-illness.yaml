@@ -130,7 +130,7 @@ words:
     plural: infecziuns
     pronunciation: infəkˈtsjun
     meanings: { en: [infection], de: [Infektion], it: [infezione], fr: [infection] }
-    sentence: La febra vegn dad ina infecziun ell'ureglia.
+    sentence: La febra vegn dad in'infecziun ell'ureglia.
     sentenceMeanings:
       en: The fever comes from an infection in the ear.
       de: Das Fieber kommt von einer Infektion im Ohr.
@@ -264,7 +264,7 @@ words:
       participle: [schischiu, schischius, schischida, schischi, schischidas]
       imperative: [schai, schischi]
       gerund: schischend
-      variant: [schaian]
+      variant: [schaias, schaian]
     meanings: { en: [to lie], de: [liegen], it: [stare sdraiato, giacere], fr: [être couché] }
     hint:
       en: in bed or on the ground
@@ -283,6 +283,8 @@ words:
       de: "Unregelmässig: *jeu schaiel*, *ti schais*, *el schai*, *nus schischin*. Das Partizip lautet *schischiu*."
       it: "Irregolare: *jeu schaiel*, *ti schais*, *el schai*, *nus schischin*. Il participio è *schischiu*."
       fr: "Irrégulier : *jeu schaiel*, *ti schais*, *el schai*, *nus schischin*. Le participe est *schischiu*."
+    evidence:
+      forms: The corpus has no perfect. The auxiliary haver rests on news counts of 32 for the uninflected schischiu, 3 for schischius and 0 for schischida and schischi.
   - id: tremblar
     headword: tremblar
     pos: verb

@@ -123,6 +123,7 @@ words:
     plural: medicaments
     pronunciation: mədikəˈmɛnt
     meanings: { en: [medication], de: [Medikament], it: [farmaco, medicinale], fr: [médicament] }
+    synonyms: [medischina]
     sentence: Prendei quei medicament duas gadas per di.
     sentenceMeanings:
       en: Take this medication twice a day.
@@ -257,6 +258,7 @@ words:
       imperative: [cusseglia, cussegliei]
       gerund: cussegliond
     meanings: { en: [to advise], de: [raten, beraten], it: [consigliare], fr: [conseiller] }
+    synonyms: [recumandar]
     sentence: Il dentist cusseglia a mi da magliar pauc zucher.
     sentenceForm: cusseglia
     sentenceMeanings:

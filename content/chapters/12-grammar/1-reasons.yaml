@@ -46,7 +46,7 @@ words:
       en: When the snow has gone, we plant potatoes.
       de: Wenn der Schnee weg ist, pflanzen wir Kartoffeln.
       it: Quando la neve se n'è andata, piantiamo le patate.
-      fr: Quand la neige est partie, nous plantons des pommes de terre.
+      fr: Quand la neige a disparu, nous plantons des pommes de terre.
     phrases:
       - rm: dapi cu?
         meanings:
@@ -163,12 +163,12 @@ words:
     pos: adverb
     pronunciation: ʃiˈʎɔk
     meanings: { en: [otherwise], de: [sonst], it: [altrimenti], fr: [sinon, autrement] }
-    sentence: Fai spert, schiglioc munchentein nus il tren!
+    sentence: Fai prescha, schiglioc munchentein nus il tren!
     sentenceMeanings:
-      en: Be quick, otherwise we'll miss the train!
-      de: Mach schnell, sonst verpassen wir den Zug!
-      it: Fa' presto, altrimenti perdiamo il treno!
-      fr: Fais vite, sinon nous allons rater le train !
+      en: Hurry up, otherwise we'll miss the train!
+      de: Beeil dich, sonst verpassen wir den Zug!
+      it: Sbrigati, altrimenti perdiamo il treno!
+      fr: Dépêche-toi, sinon nous allons rater le train !
   - id: malgrad
     headword: malgrad
     pos: preposition

@@ -123,6 +123,7 @@ words:
       de: greift eben Gesagtes auf
       it: riprende ciò che è stato appena detto
       fr: reprend ce qui vient d'être dit
+    synonyms: [quei]
     sentence: Tgi ha magliau la petta? Gliez sai jeu buc!
     sentenceMeanings:
       en: Who ate the cake? That I don't know!
@@ -150,6 +151,7 @@ words:
       de: greift eine eben genannte Person auf
       it: riprende una persona appena nominata
       fr: reprend une personne qui vient d'être nommée
+    synonyms: [quel]
     sentence: Nua ei Gion? Lez dorma aunc!
     sentenceMeanings:
       en: Where's Gion? Oh, he's still asleep!

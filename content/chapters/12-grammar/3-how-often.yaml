@@ -60,14 +60,16 @@ words:
     headword: magari
     pos: adverb
     pronunciation: məˈɡari
-    meanings: { en: [at times, quite], de: [mitunter, ziemlich], it: [talvolta, abbastanza], fr: [quelquefois, assez] }
-    synonyms: [mintgaton]
+    meanings: { en: [at times, perhaps, quite], de: [mitunter, vielleicht, ziemlich], it: [talvolta, forse, abbastanza], fr: [quelquefois, peut-être, assez] }
+    synonyms: [mintgaton, ualti]
     sentence: A Sedrun neiva ei magari aunc il matg.
     sentenceMeanings:
       en: In Sedrun it still snows in May at times.
       de: In Sedrun schneit es mitunter noch im Mai.
       it: A Sedrun talvolta nevica ancora in maggio.
       fr: À Sedrun, il neige quelquefois encore en mai.
+    evidence:
+      meaning: The glosses give vielleicht and ziemlich. Most corpus lines mean at times, and the phrase ei capeta magari is glossed with manchmal.
   - id: silsuenter
     headword: silsuenter
     pos: adverb
@@ -266,7 +268,7 @@ note:
     fr: Petits mots venus de l'allemand
   body:
     en: |-
-      Sursilvan and German have been neighbours for centuries, and small words cross over most easily. In conversation you will hear *schon* for “already”, where the newspaper prefers *gia*. It also reassures, rather like “don't worry”.
+      Sursilvan and German have been neighbours for centuries, and small words cross over easily. In conversation you will hear *schon* for “already”, where the newspaper prefers *gia*. It also reassures, rather like “don't worry”.
 
       German “aber” (but) and “halt” (that's just how it is) slip into everyday talk too. They are useful to recognise, but in writing choose *mo* or *denton* for “but”.
     de: |-
@@ -274,7 +276,7 @@ note:
 
       Auch «aber» und «halt» rutschen in die Alltagssprache. Du erkennst sie sofort; beim Schreiben nimmst du für «aber» jedoch besser *mo* oder *denton*.
     it: |-
-      Il sursilvano e il tedesco sono vicini da secoli, e le paroline passano il confine più facilmente. Parlando si dice *schon* per «già», dove il giornale preferisce *gia*. Serve anche a rassicurare, un po' come «tranquillo».
+      Il sursilvano e il tedesco sono vicini da secoli, e le paroline passano il confine facilmente. Parlando si dice *schon* per «già», dove il giornale preferisce *gia*. Serve anche a rassicurare, un po' come «tranquillo».
 
       Nel parlato si infilano anche i tedeschi «aber» (ma) e «halt» (è così e basta). È utile riconoscerli, ma per iscritto rendi «ma» con *mo* o *denton*.
     fr: |-

@@ -10,12 +10,12 @@ words:
     pos: adverb
     pronunciation: ˈbunəmɛjn
     meanings: { en: [almost, nearly], de: [fast, beinahe], it: [quasi], fr: [presque] }
-    sentence: La tscheina ei bunamein promta, aunc duas minutas!
+    sentence: La butteglia ei bunamein vita, nus stuein cumprar ieli.
     sentenceMeanings:
-      en: Dinner is almost ready, two more minutes!
-      de: Das Abendessen ist fast fertig, noch zwei Minuten!
-      it: La cena è quasi pronta, ancora due minuti!
-      fr: Le repas du soir est presque prêt, encore deux minutes !
+      en: The bottle is almost empty, we have to buy oil.
+      de: Die Flasche ist fast leer, wir müssen Öl kaufen.
+      it: La bottiglia è quasi vuota, dobbiamo comprare l'olio.
+      fr: La bouteille est presque vide, nous devons acheter de l'huile.
   - id: cunzun
     headword: cunzun
     pos: adverb
@@ -89,12 +89,12 @@ words:
     pos: adverb
     pronunciation: ˈatɕnəmɛjn
     meanings: { en: [actually], de: [eigentlich], it: [in realtà, veramente], fr: [en fait, au fond] }
-    sentence: Tuts dian Toni, mo atgnamein ha el num Martin.
+    sentence: Atgnamein hai jeu buca fom, mo jeu magliel tuttina.
     sentenceMeanings:
-      en: Everyone says Toni, but actually his name is Martin.
-      de: Alle sagen Toni, aber eigentlich heisst er Martin.
-      it: Tutti dicono Toni, ma in realtà si chiama Martin.
-      fr: Tout le monde dit Toni, mais en fait il s'appelle Martin.
+      en: I'm not actually hungry, but I'm eating all the same.
+      de: Eigentlich habe ich keinen Hunger, aber ich esse trotzdem.
+      it: In realtà non ho fame, ma mangio lo stesso.
+      fr: En fait, je n'ai pas faim, mais je mange quand même.
   - id: ualti
     headword: ualti
     pos: adverb
@@ -127,6 +127,7 @@ words:
     pos: adverb
     pronunciation: ˈtsirkə
     meanings: { en: [approximately, about], de: [ungefähr, etwa], it: [circa], fr: [environ] }
+    synonyms: [rodund]
     sentence: Il viadi a Cuera cuoza circa in'ura.
     sentenceMeanings:
       en: The journey to Chur takes about an hour.
@@ -165,14 +166,13 @@ words:
       femininePlural: probablas
       predicative: probabels
       adverb: probablamein
-    meanings: { en: [probable, likely], de: [wahrscheinlich], it: [probabile], fr: [probable] }
-    sentence: Plievgia ei oz pusseivla, mo buca probabla.
-    sentenceForm: probabla
+    meanings: { en: [probably, probable], de: [wahrscheinlich], it: [probabilmente, probabile], fr: [probablement, probable] }
+    sentence: Anna rispunda buc, pli probabel dorma ella aunc.
     sentenceMeanings:
-      en: Rain is possible today, but not likely.
-      de: Regen ist heute möglich, aber nicht wahrscheinlich.
-      it: Oggi la pioggia è possibile, ma non probabile.
-      fr: La pluie est possible aujourd'hui, mais peu probable.
+      en: Anna isn't answering, she's probably still asleep.
+      de: Anna antwortet nicht, wahrscheinlich schläft sie noch.
+      it: Anna non risponde, probabilmente dorme ancora.
+      fr: Anna ne répond pas, elle dort probablement encore.
     phrases:
       - rm: pli probabel
         meanings:

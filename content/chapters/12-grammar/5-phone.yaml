@@ -231,6 +231,7 @@ words:
       participle: [confirmau, confirmaus, confirmada, confirmai, confirmadas]
       imperative: [confirmescha, confirmei]
       gerund: confirmond
+      variant: [confirma]
     meanings: { en: [to confirm], de: [bestätigen], it: [confermare], fr: [confirmer] }
     sentence: Jeu telefoneschel per confirmar il termin da gievgia.
     sentenceMeanings:
@@ -238,6 +239,13 @@ words:
       de: Ich rufe an, um den Termin vom Donnerstag zu bestätigen.
       it: Telefono per confermare l'appuntamento di giovedì.
       fr: Je téléphone pour confirmer le rendez-vous de jeudi.
+    irregularNote:
+      en: The dictionary has *el confirmescha*, but you will mostly read the shorter *el confirma*.
+      de: Im Wörterbuch steht *el confirmescha*, meist liest du aber das kürzere *el confirma*.
+      it: Il dizionario dà *el confirmescha*, ma leggerai soprattutto la forma più breve *el confirma*.
+      fr: Le dictionnaire donne *el confirmescha*, mais vous lirez surtout la forme plus courte *el confirma*.
+    evidence:
+      forms: Hunspell has only the paradigm in -esch-. News counts are 582 for confirma (also a noun) against 19 for confirmescha, and 103 for confirman against 3 for confirmeschan.
   - id: davart
     headword: davart
     pos: preposition
@@ -280,7 +288,7 @@ words:
   - id: entras
     headword: entras
     pos: preposition
-    pronunciation: ˈɛntrəs
+    pronunciation: ənˈtras
     meanings: { en: [through, by means of], de: [durch, mittels], it: [tramite, per mezzo di], fr: [par, par l'intermédiaire de] }
     hint:
       en: often names the means or the go-between
@@ -298,7 +306,7 @@ words:
     pos: noun
     gender: f
     plural: situaziuns
-    pronunciation: sitwaˈtsjun
+    pronunciation: sitwəˈtsjun
     meanings: { en: [situation], de: [Lage, Situation], it: [situazione], fr: [situation] }
     sentence: Suenter la lavina ei la situaziun aunc prigulusa.
     sentenceMeanings:
