@@ -60,7 +60,7 @@ words:
     headword: viandar
     pos: verb
     pronunciation: vjənˈdar
-    auxiliary: haver
+    auxiliary: esser
     forms:
       present: [viandeschel, viandeschas, viandescha, viandein, viandeis, viandeschan]
       imperfect: [viandavel, viandavas, viandava, viandavan, viandavas, viandavan]
@@ -77,6 +77,8 @@ words:
       de: Sonntags wandern wir gern durch die Ruinaulta.
       it: La domenica ci piace fare escursioni nella Ruinaulta.
       fr: Le dimanche, nous aimons faire de la randonnée dans la Ruinaulta.
+    evidence:
+      forms: The frequency list has only agreeing participles (viandai 14, viandaus 8, viandada 5, no viandau), so the auxiliary is esser.
   - id: reiver
     headword: reiver
     pos: verb
@@ -266,7 +268,7 @@ words:
           en: up and down
           de: auf und ab
           it: su e giù
-          fr: en haut et en bas
+          fr: vers le haut et vers le bas
       - rm: da pign ensi
         meanings:
           en: from an early age
@@ -333,10 +335,10 @@ note:
     it: Il passato prossimo con *haver*
     fr: Le passé composé avec *haver*
   body:
-    en: To say what you did or have done, use the present of *haver* and the past participle. Verbs in *-ar* form it with *-au*; verbs in *-er* and *-ir* with *-iu*. After *haver* the participle is the same for every person. In a question the subject follows *haver*, and *buca* stands before the participle.
-    de: Um zu sagen, was du getan hast, nimmst du das Präsens von *haver* und das Partizip. Verben auf *-ar* bilden es mit *-au*, Verben auf *-er* und *-ir* mit *-iu*. Nach *haver* bleibt das Partizip in allen Personen gleich. Anders als im Deutschen steht es vor dem Objekt. In der Frage folgt das Subjekt auf *haver*, und *buca* steht vor dem Partizip.
-    it: Per dire che cosa hai fatto, usa il presente di *haver* e il participio passato. I verbi in *-ar* lo formano con *-au*, quelli in *-er* e *-ir* con *-iu*. Dopo *haver* il participio è uguale per tutte le persone. Nelle domande il soggetto segue *haver*, e *buca* sta prima del participio.
-    fr: Pour dire ce que vous avez fait, employez le présent de *haver* et le participe passé. Les verbes en *-ar* le forment en *-au*, ceux en *-er* et en *-ir* en *-iu*. Après *haver*, le participe est le même à toutes les personnes. Dans une question, le sujet suit *haver*, et *buca* se place avant le participe.
+    en: To say what you did or have done, use the present of *haver* and the past participle. Verbs in *-ar* form it with *-au*; most verbs in *-er* and *-ir* with *-iu*. After *haver* the participle is the same for every person. In a question the subject follows *haver*, and *buca* stands before the participle.
+    de: Um zu sagen, was du getan hast, nimmst du das Präsens von *haver* und das Partizip. Verben auf *-ar* bilden es mit *-au*, die meisten Verben auf *-er* und *-ir* mit *-iu*. Nach *haver* bleibt das Partizip in allen Personen gleich. Anders als im Deutschen steht es vor dem Objekt. In der Frage folgt das Subjekt auf *haver*, und *buca* steht vor dem Partizip.
+    it: Per dire che cosa hai fatto, usa il presente di *haver* e il participio passato. I verbi in *-ar* lo formano con *-au*, quelli in *-er* e *-ir* per lo più con *-iu*. Dopo *haver* il participio è uguale per tutte le persone. Nelle domande il soggetto segue *haver*, e *buca* sta prima del participio.
+    fr: Pour dire ce que vous avez fait, employez le présent de *haver* et le participe passé. Les verbes en *-ar* le forment en *-au*, ceux en *-er* et en *-ir* le plus souvent en *-iu*. Après *haver*, le participe est le même à toutes les personnes. Dans une question, le sujet suit *haver*, et *buca* se place avant le participe.
   table:
     header:
       - en: Verb

@@ -57,7 +57,7 @@ words:
     plural: plievgias
     pronunciation: ˈpliəvdʑə
     meanings: { en: [rain], de: [Regen], it: [pioggia], fr: [pluie] }
-    sentence: Cun quella plievgia stun jeu pli bugen a casa.
+    sentence: Da quella plievgia stun jeu pli bugen a casa.
     sentenceMeanings:
       en: In this rain I'd rather stay at home.
       de: Bei diesem Regen bleibe ich lieber zu Hause.
@@ -302,10 +302,10 @@ note:
     it: "Il soggetto impersonale: *ei* e *igl ei*"
     fr: "Le « il » impersonnel : *ei* et *igl ei*"
   body:
-    en: "The “it” of the weather is *ei*: *ei plova*, it is raining. Because “is” is also *ei*, “it is” becomes *igl ei*. In a question, or after an opening word such as *oz*, the verb comes before the subject, and *igl ei* turns into *eis ei*. “There is” and “there are” are both *ei dat*."
-    de: "Das «es» des Wetters heisst *ei*: *ei plova*, es regnet. Weil «ist» ebenfalls *ei* heisst, wird «es ist» zu *igl ei*. In der Frage oder nach einem einleitenden Wort wie *oz* steht das Verb vor dem Subjekt, und aus *igl ei* wird *eis ei*. «Es gibt» heisst Wort für Wort *ei dat*."
-    it: "A differenza dell'italiano, i verbi del tempo vogliono un soggetto, *ei*: *ei plova*, piove. Poiché anche «è» si dice *ei*, davanti a questo verbo il soggetto cambia: *igl ei*. Nelle domande, o dopo una parola iniziale come *oz*, il verbo precede il soggetto e *igl ei* diventa *eis ei*. «C'è» e «ci sono» si dicono *ei dat*."
-    fr: "Le « il » de la météo se dit *ei* : *ei plova*, il pleut. Comme « est » se dit aussi *ei*, « il est » ou « il fait » devient *igl ei*. Dans une question, ou après un premier mot comme *oz*, le verbe précède le sujet et *igl ei* se change en *eis ei*. « Il y a » se dit *ei dat*."
+    en: "The “it” of the weather is *ei*: *ei plova*, it is raining. Because “is” is also *ei*, “it is” becomes *igl ei*. In a question, or after an opening word such as *oz*, the verb comes before the subject, and *igl ei* turns into *eis ei*. “There is” and “there are” are both *ei dat*. For what is in a particular spot, you also hear *ei ha*."
+    de: "Das «es» des Wetters heisst *ei*: *ei plova*, es regnet. Weil «ist» ebenfalls *ei* heisst, wird «es ist» zu *igl ei*. In der Frage oder nach einem einleitenden Wort wie *oz* steht das Verb vor dem Subjekt, und aus *igl ei* wird *eis ei*. «Es gibt» heisst Wort für Wort *ei dat*. Bei Ortsangaben hörst du auch *ei ha*, wie das schweizerische «es hat»."
+    it: "A differenza dell'italiano, i verbi meteorologici vogliono un soggetto, *ei*: *ei plova*, piove. Poiché anche «è» si dice *ei*, davanti a questo verbo il soggetto cambia: *igl ei*. Nelle domande, o dopo una parola iniziale come *oz*, il verbo precede il soggetto e *igl ei* diventa *eis ei*. «C'è» e «ci sono» si dicono *ei dat*. Per ciò che si trova in un luogo preciso senti anche *ei ha*."
+    fr: "Le « il » de la météo se dit *ei* : *ei plova*, il pleut. Comme « est » se dit aussi *ei*, « il est » ou « il fait » devient *igl ei*. Dans une question, ou après un premier mot comme *oz*, le verbe précède le sujet et *igl ei* se change en *eis ei*. « Il y a » se dit *ei dat*, ou aussi *ei ha* pour un lieu précis."
   table:
     header:
       - en: Statement

@@ -45,12 +45,12 @@ words:
     plural: atuns
     pronunciation: əˈtun
     meanings: { en: [autumn], de: [Herbst], it: [autunno], fr: [automne] }
-    sentence: Igl ei atun ed ils pérs ein madirs.
+    sentence: Igl ei atun e las nuschs ein madiras.
     sentenceMeanings:
-      en: It's autumn and the pears are ripe.
-      de: Es ist Herbst, und die Birnen sind reif.
-      it: È autunno e le pere sono mature.
-      fr: C'est l'automne et les poires sont mûres.
+      en: It's autumn and the walnuts are ripe.
+      de: Es ist Herbst, und die Nüsse sind reif.
+      it: È autunno e le noci sono mature.
+      fr: C'est l'automne et les noix sont mûres.
     evidence:
       plural: The regular plural atuns is in Hunspell; the frequency list lacks it.
   - id: unviern
@@ -197,7 +197,7 @@ words:
       it: "Quando è accentata, la radice diventa *liu-*: *il glatsch liua*."
       fr: "Accentué, le radical devient *liu-* : *il glatsch liua*."
     evidence:
-      forms: "The corpus has no perfect of this verb. Model judgement: the intransitive sense takes esser, as crescher and svanir do there."
+      forms: The corpus has no perfect of this verb. The news counts (luada 48, luaus 4, luau 6) point to esser for the intransitive sense.
   - id: calira
     headword: calira
     pos: noun
@@ -205,7 +205,7 @@ words:
     plural: caliras
     pronunciation: kəˈlirə
     meanings: { en: [heat], de: [Hitze], it: [calura, gran caldo], fr: [chaleur] }
-    sentence: Trenta grads! Cun quella calira sai jeu buca durmir.
+    sentence: Trenta grads! Da quella calira sai jeu buca durmir.
     sentenceMeanings:
       en: Thirty degrees! I can't sleep in this heat.
       de: Dreissig Grad! Bei dieser Hitze kann ich nicht schlafen.
@@ -295,7 +295,7 @@ words:
       en: Tomorrow the weather will be fine, so we'll go up to the peak.
       de: Morgen ist schönes Wetter, dann gehen wir auf den Gipfel.
       it: Domani fa bel tempo, allora saliamo in cima.
-      fr: Demain, il fait beau temps, alors nous montons au sommet.
+      fr: Demain, il fera beau temps, alors nous monterons au sommet.
     evidence:
       gender: A compound of the feminine biala and aura; the corpus has stupenta bial'aura.
       meaning: The corpus has in di da bialaura, a fine day, twice.
@@ -327,7 +327,7 @@ note:
   body:
     en: "Some of the commonest verbs have a short participle that you cannot work out from the infinitive, so learn these six by heart. They follow *haver* like any other participle. Weather verbs take *haver* too: *ei ha neviu*. If the sentence opens with a time word, the subject moves between *haver* and the participle."
     de: "Einige der häufigsten Verben haben ein kurzes Partizip, das du nicht vom Infinitiv ableiten kannst. Lerne diese sechs auswendig. Sie folgen auf *haver* wie jedes andere Partizip. Auch Wetterverben stehen mit *haver*: *ei ha neviu*. Beginnt der Satz mit einer Zeitangabe, rückt das Subjekt zwischen *haver* und das Partizip."
-    it: "Alcuni dei verbi più comuni hanno un participio breve che non puoi ricavare dall'infinito: impara a memoria questi sei. Seguono *haver* come ogni altro participio. Anche i verbi del tempo vogliono *haver*: *ei ha neviu*. Se la frase comincia con un'indicazione di tempo, il soggetto passa tra *haver* e il participio."
+    it: "Alcuni dei verbi più comuni hanno un participio breve che non puoi ricavare dall'infinito: impara a memoria questi sei. Seguono *haver* come ogni altro participio. Anche i verbi meteorologici vogliono *haver*: *ei ha neviu*. Se la frase comincia con un'indicazione di tempo, il soggetto passa tra *haver* e il participio."
     fr: "Certains verbes très courants ont un participe court que l'infinitif ne laisse pas deviner : apprenez ces six par cœur. Ils suivent *haver* comme tout autre participe. Les verbes de la météo prennent aussi *haver* : *ei ha neviu*. Si la phrase commence par une indication de temps, le sujet passe entre *haver* et le participe."
   table:
     header:

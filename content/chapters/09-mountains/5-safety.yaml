@@ -187,7 +187,7 @@ words:
       en: By cable car you're up the mountain in eight minutes.
       de: Mit der Luftseilbahn bist du in acht Minuten auf dem Berg.
       it: Con la funivia sei sul monte in otto minuti.
-      fr: En téléphérique, tu es sur la montagne en huit minutes.
+      fr: En téléphérique, tu es en haut de la montagne en huit minutes.
   - id: sutgera
     headword: sutgera
     pos: noun
@@ -296,7 +296,7 @@ note:
   body:
     en: "The villages of the Surselva have always had to reckon with the *lavina*: in 1749 one buried much of Rueras in *Tujetsch*. Forests above the houses have long been protected as a shield, and today steel barriers hold the snow on the steepest slopes. In winter a daily bulletin grades the *prighel da lavinas* from 1 to 5. Since 2018 UNESCO has listed Swiss and Austrian avalanche know-how as intangible heritage."
     de: "Die Dörfer der Surselva mussten immer mit der *lavina* rechnen: 1749 verschüttete eine Lawine grosse Teile von Rueras im *Tujetsch*. Die Wälder über den Häusern sind seit Langem als Bannwald geschützt, und heute halten Stahlverbauungen den Schnee an den steilsten Hängen. Im Winter stuft ein tägliches Bulletin den *prighel da lavinas* von 1 bis 5 ein. Seit 2018 zählt die UNESCO das Lawinenwissen der Schweiz und Österreichs zum immateriellen Kulturerbe."
-    it: "I villaggi della Surselva fanno da sempre i conti con la *lavina*: nel 1749 una seppellì buona parte di Rueras, in *Tujetsch*. I boschi sopra le case sono protetti da secoli perché fanno da scudo, e oggi ripari d'acciaio trattengono la neve sui pendii più ripidi. D'inverno un bollettino quotidiano valuta il *prighel da lavinas* da 1 a 5. Dal 2018 il sapere svizzero e austriaco sulle valanghe è patrimonio immateriale dell'UNESCO."
+    it: "I villaggi della Surselva fanno da sempre i conti con la *lavina*: nel 1749 una valanga seppellì buona parte di Rueras, in *Tujetsch*. I boschi sopra le case sono protetti da secoli perché fanno da scudo, e oggi ripari d'acciaio trattengono la neve sui pendii più ripidi. D'inverno un bollettino quotidiano valuta il *prighel da lavinas* da 1 a 5. Dal 2018 il sapere svizzero e austriaco sulle valanghe è patrimonio immateriale dell'UNESCO."
     fr: "Les villages de la Surselva ont toujours dû compter avec la *lavina* : en 1749, une avalanche a enseveli une bonne partie de Rueras, dans le *Tujetsch*. Les forêts dominant les maisons servent depuis longtemps de bouclier, et des ouvrages d'acier retiennent aujourd'hui la neige. En hiver, un bulletin quotidien évalue le *prighel da lavinas* de 1 à 5. Depuis 2018, ce savoir-faire suisse et autrichien figure au patrimoine immatériel de l'UNESCO."
   examples:
     - rm: Adatg, prighel da lavinas!

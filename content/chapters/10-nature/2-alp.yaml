@@ -148,13 +148,16 @@ words:
     gender: f
     plural: jarvas
     pronunciation: ˈjarvə
-    meanings: { en: [grass, herb], de: [Gras, Kraut], it: [erba], fr: [herbe] }
-    sentence: Las cauras maglian bugen la jarva frestga dall'alp.
+    meanings: { en: [herb, grass], de: [Kraut, Gras], it: [erba], fr: [herbe] }
+    sentence: La tatta fa in bien te cun jarvas dall'alp.
+    sentenceForm: jarvas
     sentenceMeanings:
-      en: The goats like eating the fresh grass of the alp.
-      de: Die Ziegen fressen gern das frische Gras der Alp.
-      it: Le capre mangiano volentieri l'erba fresca dell'alpe.
-      fr: Les chèvres aiment manger l'herbe fraîche de l'alpage.
+      en: Grandma makes a good tea with herbs from the alp.
+      de: Die Grossmutter macht einen guten Tee mit Kräutern von der Alp.
+      it: La nonna fa una buona tisana con le erbe dell'alpe.
+      fr: Grand-mère fait une bonne tisane avec des herbes de l'alpage.
+    evidence:
+      meaning: The learner's dictionary gives both senses. The corpus sets jarvas, herbs, beside pastg, the usual word for grass.
   - id: clavau
     headword: clavau
     pos: noun
@@ -252,7 +255,7 @@ words:
     meanings: { en: [farming, agriculture], de: [Landwirtschaft], it: [agricoltura], fr: [agriculture] }
     sentence: En nies vitg vivan aunc tschun famiglias dall'agricultura.
     sentenceMeanings:
-      en: In our village five families still live from farming.
+      en: In our village five families still make a living from farming.
       de: In unserem Dorf leben noch fünf Familien von der Landwirtschaft.
       it: Nel nostro villaggio cinque famiglie vivono ancora di agricoltura.
       fr: Dans notre village, cinq familles vivent encore de l'agriculture.
@@ -262,7 +265,7 @@ words:
     gender: m
     plural: funs
     pronunciation: funs
-    meanings: { en: [field, farmland, bottom], de: [Feld, Grund], it: [campo, fondo], fr: [champ, terrain, fond] }
+    meanings: { en: [field, farmland, bottom], de: [Feld, Kulturland, Grund], it: [campo, terreno, fondo], fr: [champ, terrain, fond] }
     sentence: Ils purs han luvrau sil funs tochen tard la sera.
     sentenceMeanings:
       en: The farmers worked in the fields until late in the evening.
@@ -282,9 +285,9 @@ words:
       en: You can hear the cowbells from a long way off.
       de: Man hört die Kuhglocken schon von Weitem.
       it: I campanacci delle mucche si sentono già da lontano.
-      fr: On entend les cloches des vaches déjà de loin.
+      fr: On entend de loin les cloches des vaches.
     evidence:
-      gender: "Model judgement: feminine by its ending. The learner's dictionary gives the masculine gender of the Rumantsch Grischun word."
+      gender: The dictionary lists the variant brunsina as feminine and has a separate entry bransin. The masculine in the learner's dictionary is taken as a slip.
   - id: marvegl
     headword: marvegl
     pos: adverb

@@ -100,6 +100,8 @@ words:
     gender: f
     plural: flurs
     pronunciation: flur
+    forms:
+      variant: [flura, fluras]
     meanings: { en: [flower], de: [Blume], it: [fiore], fr: [fleur] }
     sentence: Jeu hai purtau flurs alla tatta per siu natalezi.
     sentenceForm: flurs
@@ -108,6 +110,8 @@ words:
       de: Ich habe der Grossmutter Blumen zum Geburtstag gebracht.
       it: Ho portato dei fiori alla nonna per il suo compleanno.
       fr: J'ai apporté des fleurs à grand-mère pour son anniversaire.
+    evidence:
+      forms: The learner's dictionary has flur(a). The news counts are flur 213, flurs 671, flura 80 and fluras 891.
   - id: caglia
     headword: caglia
     pos: noun

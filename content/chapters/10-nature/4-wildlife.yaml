@@ -12,6 +12,7 @@ words:
     plural: animals
     pronunciation: əniˈmal
     meanings: { en: [animal], de: [Tier], it: [animale], fr: [animal] }
+    synonyms: [tier]
     sentence: "Nus havein biars animals: vaccas, cauras ed in asen."
     sentenceForm: animals
     sentenceMeanings:
@@ -49,8 +50,8 @@ words:
     sentenceMeanings:
       en: Last night a wolf came close to the sheep.
       de: Heute Nacht ist ein Wolf nahe an die Schafe herangekommen.
-      it: Stanotte un lupo è venuto vicino alle pecore.
-      fr: Cette nuit, un loup est venu près des moutons.
+      it: Stanotte un lupo si è avvicinato alle pecore.
+      fr: Cette nuit, un loup s'est approché des moutons.
   - id: uors
     headword: uors
     pos: noun
@@ -274,10 +275,11 @@ words:
       present: [fuiel, fuis, fui, fugin, fugis, fuin]
       imperfect: [fugevel, fugevas, fugeva, fugevan, fugevas, fugevan]
       conditional: [fugess, fugesses, fugess, fugessen, fugesses, fugessen]
-      subjunctive: [null, null, null, fugîen, fugîes, null]
+      subjunctive: [fuigi, fuigies, fuigi, fugîen, fugîes, fuigien]
       participle: [fugiu, fugius, fugida, fugi, fugidas]
       imperative: [fui, fugi]
       gerund: fugend
+      variant: [fuias, fuian]
     meanings: { en: [to flee, to run away], de: [fliehen, flüchten], it: [fuggire, scappare], fr: [fuir, s'enfuir] }
     sentence: Il gat ha viu il tgaun ed ei fugius.
     sentenceForm: fugius
@@ -291,6 +293,8 @@ words:
       de: "Betont verkürzt sich der Stamm zu *fui-*: *el fui*, *els fuin*, aber *nus fugin*."
       it: "Quando è accentata, la radice si riduce a *fui-*: *el fui*, *els fuin*, ma *nus fugin*."
       fr: "Accentué, le radical se réduit à *fui-* : *el fui*, *els fuin*, mais *nus fugin*."
+    evidence:
+      forms: Hunspell lists fuigi, fuigies and fuigien as verb forms beside fuiel, and no other subjunctive for these cells.
   - id: zuppar
     headword: zuppar
     pos: verb

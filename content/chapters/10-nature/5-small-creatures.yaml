@@ -252,6 +252,7 @@ words:
       participle: [miers, miers, miersa, miers, miersas]
       imperative: [morda, murdei]
       gerund: murdend
+      variant: [murdiu]
     meanings: { en: [to bite, to itch], de: [beissen, jucken], it: [mordere, prudere], fr: [mordre, démanger] }
     sentence: Vus saveis entrar, nies tgaun morda buc!
     sentenceForm: morda
@@ -261,10 +262,10 @@ words:
       it: Può entrare, il nostro cane non morde!
       fr: Vous pouvez entrer, notre chien ne mord pas !
     irregularNote:
-      en: "The unstressed stem is *murd-*: *el morda*, but *nus murdein*. The participle is *miers*."
-      de: "Der unbetonte Stamm ist *murd-*: *el morda*, aber *nus murdein*. Das Partizip lautet *miers*."
-      it: "La radice non accentata è *murd-*: *el morda*, ma *nus murdein*. Il participio è *miers*."
-      fr: "Le radical non accentué est *murd-* : *el morda*, mais *nus murdein*. Le participe est *miers*."
+      en: "The unstressed stem is *murd-*: *el morda*, but *nus murdein*. The participle is *miers* or *murdiu*."
+      de: "Der unbetonte Stamm ist *murd-*: *el morda*, aber *nus murdein*. Das Partizip lautet *miers* oder *murdiu*."
+      it: "La radice non accentata è *murd-*: *el morda*, ma *nus murdein*. Il participio è *miers* o *murdiu*."
+      fr: "Le radical non accentué est *murd-* : *el morda*, mais *nus murdein*. Le participe est *miers* ou *murdiu*."
     evidence:
       meaning: The corpus also uses morda for an itching head and a woollen jumper that itches.
   - id: pigliar
@@ -299,10 +300,10 @@ words:
     pronunciation: pəʃˈkar
     auxiliary: haver
     forms:
-      present: [peschel, pescas, pesca, null, null, pescan]
+      present: [null, pescas, pesca, null, null, pescan]
       imperfect: [pescavel, pescavas, pescava, pescavan, pescavas, pescavan]
       conditional: [pescass, pescasses, pescass, pescassen, pescasses, pescassen]
-      subjunctive: [peschi, peschies, peschi, null, null, peschien]
+      subjunctive: [null, null, null, null, null, null]
       participle: [pescau, pescaus, pescada, pescai, pescadas]
       imperative: [pesca, null]
       gerund: pescond
@@ -313,6 +314,8 @@ words:
       de: Am Samstag sind wir am Rhein fischen gegangen.
       it: Sabato siamo andati a pescare in riva al Reno.
       fr: Samedi, nous sommes allés pêcher au bord du Rhin.
+    evidence:
+      forms: Hunspell's peschel and peschi belong to pischar (el pescha), so the cells with an ending in e or i are unconfirmed.
 note:
   kind: grammar
   titles:
