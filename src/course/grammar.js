@@ -8,7 +8,7 @@ export const IMPERATIVE_PRONOUNS = ['ti', 'vus'];
 export const TENSES = ['present', 'imperfect', 'conditional', 'subjunctive'];
 
 /** Every letter outside a to z that a typed answer can need. */
-export const ACCENTED_LETTERS = ['à', 'è', 'é'];
+export const ACCENTED_LETTERS = ['è', 'é'];
 
 export const SINGULAR_ARTICLES = ['il', 'igl', 'la', "l'"];
 

@@ -207,7 +207,7 @@ export default {
     auxiliary: 'Perfekt mit',
     forms: 'Formen',
     otherForms: 'Weitere Formen',
-    irregular: 'Besondere Formen',
+    irregular: 'Gut zu wissen',
     irregularForm: 'unregelmässige Form',
     phrases: 'Wendungen',
     taughtIn: 'Aus der Lektion',

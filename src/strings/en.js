@@ -206,7 +206,7 @@ export default {
     auxiliary: 'perfect with',
     forms: 'Forms',
     otherForms: 'Other forms',
-    irregular: 'Mind the forms',
+    irregular: 'Good to know',
     irregularForm: 'irregular form',
     phrases: 'Phrases',
     taughtIn: 'Taught in',

@@ -221,7 +221,7 @@ export default {
     auxiliary: 'auxiliaire',
     forms: 'Formes',
     otherForms: 'Autres formes',
-    irregular: 'Formes à retenir',
+    irregular: 'Bon à savoir',
     irregularForm: 'forme irrégulière',
     phrases: 'Expressions',
     taughtIn: 'Dans la leçon',

@@ -213,7 +213,7 @@ export default {
     auxiliary: 'ausiliare',
     forms: 'Forme',
     otherForms: 'Altre forme',
-    irregular: 'Forme particolari',
+    irregular: 'Da ricordare',
     irregularForm: 'forma irregolare',
     phrases: 'Espressioni',
     taughtIn: 'Dalla lezione',

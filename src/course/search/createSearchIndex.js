@@ -30,6 +30,11 @@ export function toSearchKey(text) {
   return foldText(text.replace(/\s*[!?.,…]/g, ''));
 }
 
+/** Returns the search key of user input, which must not contain a separator. */
+export function toQueryKey(query) {
+  return toSearchKey(query.replace(/\p{Cc}/gu, ' '));
+}
+
 /** Returns the folded fields of an index entry, splitting them on first use. */
 export function getEntryFields(entry) {
   if (!entry.fields) {

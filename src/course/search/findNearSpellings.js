@@ -1,7 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 
 import { LANGUAGES } from '../languages';
-import { getEntryFields, TERM_SEPARATOR, toSearchKey } from './createSearchIndex';
+import { getEntryFields, TERM_SEPARATOR, toQueryKey } from './createSearchIndex';
 
 const MAX_SUGGESTION_COUNT = 4;
 const MIN_QUERY_LENGTH = 3;
@@ -19,7 +19,7 @@ function listTerms(entry, language) {
 
 /** Returns search hits whose headword, form or meaning in `language` is one or two edits away. */
 export function findNearSpellings(index, query, language) {
-  const queryKey = toSearchKey(query);
+  const queryKey = toQueryKey(query);
   if (queryKey.length < MIN_QUERY_LENGTH) {
     return [];
   }

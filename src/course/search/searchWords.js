@@ -1,6 +1,6 @@
 import { LANGUAGES } from '../languages.js';
 import { normalizeText } from '../text.js';
-import { getEntryFields, TERM_SEPARATOR, toSearchKey } from './createSearchIndex.js';
+import { getEntryFields, TERM_SEPARATOR, toQueryKey } from './createSearchIndex.js';
 
 const LEADING_WORDS = [
   'il|igl|la|ils|las|in|ina',
@@ -17,8 +17,8 @@ const MIN_INFIX_LENGTH = 4;
 const RANK = {
   exactSpelling: 0,
   exactHeadword: 1,
-  exactForm: 2,
-  exactMeaning: 3,
+  exactMeaning: 2,
+  exactForm: 3,
   exactOtherMeaning: 4,
   headwordPrefix: 5,
   meaningPrefix: 6,
@@ -43,7 +43,7 @@ function createKey(text) {
 
 /** Returns the keys to try for `query`: as typed, without a leading article, and with umlauts. */
 function listKeys(index, query) {
-  const typed = toSearchKey(query);
+  const typed = toQueryKey(query);
   const texts = new Set([typed, typed.replace(LEADING_WORD_PATTERN, '')]);
   for (const text of [...texts]) {
     if (index.transliterations.includes(text)) {

@@ -1,6 +1,6 @@
 import { SPRITES } from './sprites';
 import { hasSky } from './terrain';
-import { getStageSide, getTrailSwing } from './trail';
+import { getStageSide, getTrailSwing, STAGE_Y } from './trail';
 
 // One row a level, of `[sprite, x, y]`. x is a multiple of the trail's swing, positive away from the
 // band's stage; y is a fraction of the band's height.
@@ -24,7 +24,7 @@ const PLACEMENTS = [
   [['boulder', 0.9, 0.94], ['crag', -1.15, 1]],
   [['drift', 0.8, 0.94]],
   [],
-  [['stars', 0.85, 0.25], ['stars', -0.5, 0.2], ['sun', -0.95, 0.42], ['cloud', 0.85, 0.5]],
+  [['stars', 0.85, 0.25], ['stars', -0.5, 0.2], ['sun', -0.95, 0.42], ['cloud', 0.85, 0.5], ['flag', 0, STAGE_Y]],
 ];
 
 // A wide window repeats the last two sprites of a row at these offsets.

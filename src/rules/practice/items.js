@@ -55,9 +55,9 @@ export function createGapItem(word, context) {
   return createOptionItem('gap', 'fillSentence', word, getLabel, { ...context, pool });
 }
 
-/** Returns null unless `word` is a noun with one certain article. */
+/** Returns null unless `word` is a noun with one certain article. A note may name a second one. */
 export function createArticleItem(word) {
-  const answer = getSingularArticle(word);
+  const answer = word.irregularNote ? null : getSingularArticle(word);
   return (
     answer && createItem('choice', 'chooseArticle', word, { options: SINGULAR_ARTICLES, answer })
   );
