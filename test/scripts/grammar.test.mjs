@@ -13,6 +13,7 @@ function createAdjective(headword, predicative, feminine) {
     feminine,
     masculinePlural: predicative,
     femininePlural: `${feminine}s`,
+    beforeVowel: feminine.replace(/a$/, "'"),
   };
   return { headword, pos: 'adjective', forms };
 }
@@ -21,7 +22,11 @@ function createVerb(headword, present, participle) {
   return {
     headword,
     pos: 'verb',
-    forms: { present: present.split(' '), participle: participle?.split(' ') },
+    forms: {
+      present: present.split(' '),
+      imperative: [present.split(' ')[2]],
+      participle: participle?.split(' '),
+    },
   };
 }
 
@@ -30,6 +35,9 @@ const WORDS = [
   createNoun('tgaun', 'm', 'tgauns'),
   createNoun('affon', 'm', 'affons'),
   createNoun('ura', 'f', 'uras'),
+  createNoun('meins', 'm', 'meins'),
+  createNoun('sera', 'f', 'seras'),
+  createNoun('lavur', 'f', 'lavurs'),
   createNoun('iert', 'm', 'orts'),
   { headword: 'geniturs', pos: 'noun', gender: 'm', pluralOnly: true },
   createAdjective('grond', 'gronds', 'gronda'),
@@ -37,6 +45,11 @@ const WORDS = [
   createAdjective('bi', 'bials', 'biala'),
   createVerb('gidar', 'gidel gidas gida gidein gideis gidan', 'gidau gidaus gidada gidai gidadas'),
   createVerb('ir', 'mon vas va mein meis van', 'iu ius ida i idas'),
+  createVerb(
+    'vegnir',
+    'vegnel vegns vegn vegnin vegnis vegnan',
+    'vegniu vegnius vegnida vegni vegnidas',
+  ),
   createVerb('stuer', 'stoi stos sto stuein stueis ston'),
   createVerb('lavar', 'lavel lavas lava lavein laveis lavan'),
   createVerb('selavar', 'selavel selavas selava selavein selaveis selavan'),
@@ -59,6 +72,7 @@ const CASES_BY_RULE = {
     ['a possessive agrees', 'Jeu lavel mia tgaun.', 'Jeu lavel miu tgaun.'],
     ['a plural-only noun is plural', 'Jeu gidel miu geniturs.', 'Jeu gidel mes geniturs.'],
     ['a fused preposition agrees', 'igl iert dil casa', 'igl iert dalla casa'],
+    ['an elided adjective is feminine', "Jeu hai in bial'ura.", "Jeu hai ina bial'ura."],
     ['locative el agrees', 'Nus mein el casa.', 'Nus mein ella casa.'],
   ],
   'numeral-agreement': [
@@ -84,13 +98,18 @@ const CASES_BY_RULE = {
     ['a verb agrees with an inverted pronoun', 'Oz gida jeu.', 'Oz gidel jeu.'],
     ['a verb agrees with a noun subject', 'Ils affons gida.', 'Ils affons gidan.'],
     ['a verb agrees with a name', 'Anna gidan.', 'Anna e Gion gidan.'],
+    ['jeu does not take the bare stem', 'Jeu lavur bugen.', 'Jeu gidel bugen.'],
     ['a subject pronoun takes a finite verb', 'Jeu gidar bugen.', 'Jeu gidel bugen.'],
   ],
   'inverted-verb': [
     ['ei becomes eis before el', 'Oz ei el cheu.', 'Oz eis el cheu.'],
     ['a verb adds -n before ins', 'Cheu sto ins gidar.', 'Cheu ston ins gidar.'],
   ],
-  'impersonal-subject': [['the subject of ei is igl', 'Ei ei bi.', 'Igl ei bi.']],
+  'impersonal-subject': [
+    ['the subject of ei is igl', 'Ei ei bi.', 'Igl ei bi.'],
+    ['the impersonal subject is ei, not i', 'I va bein.', 'Ei va bein.'],
+  ],
+  future: [['vegnir takes a before an infinitive', 'Jeu vegnel gidar.', 'Jeu vegnel a gidar.']],
   'predicative-agreement': [
     ['a masculine subject takes -s', 'El ei grond.', 'El ei gronds.'],
     [
@@ -117,6 +136,8 @@ const CASES_BY_RULE = {
     ['e becomes ed before a vowel', 'casa e iert', 'casa ed iert'],
     ['ad does not precede a consonant', 'Jeu mon ad casa.', 'Jeu mon a casa.'],
     ['da becomes dad before a vowel', 'la casa da el', 'la casa dad el'],
+    ['a becomes ad before a listed name', 'Jeu gidel a Anna.', 'Jeu gidel ad Anna.'],
+    ['no word is elided before a consonant', "ina bial'casa", 'ina biala casa'],
     ['che is elided before a pronoun', 'Igl ei bi che el gida.', "Igl ei bi ch'el gida."],
   ],
   negation: [
@@ -132,6 +153,14 @@ const CASES_BY_RULE = {
   'verb-second': [
     ['a pronoun is inverted after an adverb', 'Oz jeu mon a Glion.', 'Oz mon jeu a Glion.'],
     ['a noun is inverted after an adverb', 'Oz ils affons gidan.', 'Oz gidan ils affons.'],
+    ['a noun is inverted after a phrase', 'La sera Gion gida.', 'La sera gida Gion.'],
+    [
+      'a pronoun is inverted after a clause',
+      'Cura che Gion va, jeu gidel.',
+      'Cura che Gion va, gidel jeu.',
+    ],
+    ['a pronoun is inverted after a question word', 'Nua ti vas?', 'Nua vas ti?'],
+    ['an adverb of frequency follows the verb', 'Jeu mai gidel.', 'Jeu gidel mai.'],
     ['a pronoun is inverted after a phrase', 'A Glion nus gidein.', 'A Glion gidein nus.'],
   ],
 };
@@ -190,7 +219,28 @@ test('the gender of a course word outranks the reference', () => {
   assert.deepEqual(listRules('il casa', { reference }), ['determiner-agreement']);
 });
 
-test('unelided ina is a fault only with requiresElision', () => {
-  assert.deepEqual(listRules('ina ura'), []);
-  assert.deepEqual(listRules('ina ura', { requiresElision: true }), ['article-form']);
+const ACCEPTED_SENTENCES = {
+  'ina may stay whole before a vowel': 'ina ura',
+  'la may stay whole before i': 'la idea',
+  'meins after an hour means minus': 'Igl ei las nov meins in quart.',
+  'davos before a noun phrase is a preposition': 'Quella davos la casa?',
+  'a negative command starts with buca': 'Buca gida!',
+  'quei before an amount can be the subject': 'Oz va quei treis uras.',
+};
+
+for (const [statement, sentence] of Object.entries(ACCEPTED_SENTENCES)) {
+  test(statement, () => {
+    assert.deepEqual(listRules(sentence), []);
+  });
+}
+
+test('an inverted noun subject is checked only in a text of course words', () => {
+  assert.deepEqual(listRules('Oz van igl affon.'), ['subject-verb-agreement']);
+  assert.deepEqual(listRules('Oz van igl affon a spass.'), []);
+});
+
+test('the reference supplies the number of an irregular plural', () => {
+  const row = { lemma: 'iev', plural: 'ovs', gender: 'm', gender_evidence: 'articles' };
+  const reference = { nouns: new Map([['iev', [row]]]) };
+  assert.deepEqual(listRules('in ovs', { reference }), ['determiner-agreement']);
 });

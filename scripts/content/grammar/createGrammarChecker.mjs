@@ -9,7 +9,7 @@ import {
   checkNumeralAgreement,
   checkTutBeforeArticle,
 } from './rules/determiners.mjs';
-import { checkLinking } from './rules/linking.mjs';
+import { checkElision, checkLinking } from './rules/linking.mjs';
 import { checkNegation } from './rules/negation.mjs';
 import { checkPredicateAgreement } from './rules/predicates.mjs';
 import { checkFusedPreposition } from './rules/prepositions.mjs';
@@ -21,10 +21,11 @@ import {
 import {
   checkFiniteVerbAfterPronoun,
   checkImpersonalSubject,
+  checkFutureParticle,
   checkPerfectAuxiliary,
   checkSubjectAgreement,
 } from './rules/verbs.mjs';
-import { checkVerbSecond } from './rules/wordOrder.mjs';
+import { checkAdverbPosition, checkVerbSecond } from './rules/wordOrder.mjs';
 import { listNounPhrases } from './syntax/nounPhrases.mjs';
 import { tokenizeText } from './syntax/tokenizeText.mjs';
 
@@ -36,29 +37,32 @@ const NOUN_PHRASE_RULES = [
   checkAdjectiveAfterNoun,
 ];
 const TOKEN_RULES = [
+  checkImpersonalSubject,
   checkArticleForm,
   checkArticleBeforePossessive,
   checkDemonstrativeForm,
   checkTutBeforeArticle,
-  checkImpersonalSubject,
   checkSubjectAgreement,
   checkFiniteVerbAfterPronoun,
+  checkFutureParticle,
   checkPerfectAuxiliary,
   checkPredicateAgreement,
   checkFusedPreposition,
   checkLinking,
+  checkElision,
   checkNegation,
   checkSeparateReflexive,
   checkObjectPronounPosition,
   checkPronounAfterPreposition,
   checkVerbSecond,
+  checkAdverbPosition,
 ];
 
-function applyRules(rules, inputs, options) {
+function applyRules(rules, inputs) {
   const faults = [];
   for (const checkRule of rules) {
     for (const input of inputs) {
-      const fault = checkRule(input, options);
+      const fault = checkRule(input);
       if (fault) {
         faults.push(fault);
       }
@@ -74,10 +78,9 @@ function isFirstOnItsSpan(fault, index, faults) {
 /**
  * Returns `checkGrammar(sentence)`, which lists `{ rule, text, cause }` in text order. `sentence`
  * may be several sentences or a fragment. The gender and forms of `words` outrank `reference`,
- * whose tables are all optional. `requiresElision` also reports the unelided variants that native
- * writers use: "ina" or "dalla" before a vowel, and "che" or "sche" before a content word.
+ * whose tables are all optional.
  */
-export function createGrammarChecker({ words, names, reference, requiresElision = false }) {
+export function createGrammarChecker({ words, names, reference }) {
   const lexicon = createLexicon({
     words: words ?? [],
     names: names ?? {},
@@ -89,7 +92,7 @@ export function createGrammarChecker({ words, names, reference, requiresElision 
     const tokens = tokenizeText(text, lexicon);
     return [
       ...applyRules(NOUN_PHRASE_RULES, listNounPhrases(tokens)),
-      ...applyRules(TOKEN_RULES, tokens, { requiresElision }),
+      ...applyRules(TOKEN_RULES, tokens),
     ]
       .filter(isFirstOnItsSpan)
       .sort((first, second) => first.start - second.start)

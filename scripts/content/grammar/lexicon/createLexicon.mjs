@@ -128,8 +128,8 @@ function createEntry(form, listedReadings, headwords) {
 }
 
 /**
- * Returns `{ getEntry(text, startsSentence), emptyEntry }`. An entry merges all readings of a form.
- * Within a category the course's `words` replace the readings of `reference`.
+ * Returns `{ getEntry(text, startsSentence), isCourseWord(text), emptyEntry }`. An entry merges all
+ * readings of a form. Within a category the course's `words` replace the readings of `reference`.
  */
 export function createLexicon({ words, names, reference }) {
   const closedClassIndex = indexClosedClasses();
@@ -176,5 +176,13 @@ export function createLexicon({ words, names, reference }) {
     return { ...emptyEntry, form, nameKind: nameKind ?? 'unlisted', nameInflections };
   }
 
-  return { getEntry, emptyEntry };
+  function isCourseWord(text) {
+    const form = text.toLowerCase();
+    return (
+      nameIndex.has(text) ||
+      [courseIndex, closedClassIndex, FUNCTION_WORDS].some((index) => index.has(form))
+    );
+  }
+
+  return { getEntry, isCourseWord, emptyEntry };
 }

@@ -82,7 +82,7 @@ export const PERSONAL_PRONOUNS = createWordSet('jeu ti el ella nus vus els ellas
 export const PREPOSITIONS = createWordSet(`
   a ad da dad d' de en cun per sin tier sur sut avon suenter denter senza ord tenor tochen entochen
   davart encunter enconter vid sper tras atras entras entuorn viers enviers duront enteifer
-  ordeifer malgrad dapi davos amiez enamiez spel cumpriu pervia pertuccont`);
+  ordeifer malgrad dapi davos amiez enamiez spel cumpriu pervia pertuccont partenent muort`);
 
 export const COORDINATORS = createWordSet('e ed ni u ne');
 
@@ -99,7 +99,7 @@ export const MODAL_VERBS = ['saver', 'stuer', 'puder', 'vuler', 'duer', 'astgar'
 export const NEGATIONS = createWordSet("buca buc buc' bu");
 
 export const DEGREE_ADVERBS = createWordSet(`
-  fetg pli memia aschi ualti detg meins empau plitost propi bein extrem relativ vonzei`);
+  fetg pli memia aschi ualti detg meins empau plitost propi bein extrem relativ total vonzei`);
 
 /** Adverbs that fill the first position of a clause, so that the verb must follow. */
 export const OPENING_ADVERBS = createWordSet(`

@@ -8,7 +8,7 @@ import {
 
 // A compound of verb and noun is masculine whatever its ending.
 export const COMPOUND_PATTERN =
-  /^(cava|meina|porta|taglia|tila|lava|stauscha?|para|guarda).{4,}as?$/;
+  /^(cava|meina|porta|taglia|tila|lava|stauscha?|para|guarda).{3,}as?$/;
 const ENDING_READINGS = [
   [/..(a|iun|dad|tad)$/, 'noun', [FEMININE]],
   [/..(as|iuns|dads|tads)$/, 'noun', [FEMININE_PLURAL]],

@@ -33,6 +33,7 @@ function addAdjective(index, { headword: lemma }, forms) {
     inflections: ADJECTIVE_INFLECTIONS,
     forms: [lemma, forms.predicative, forms.feminine, forms.masculinePlural, forms.femininePlural],
   });
+  addReading(index, forms.beforeVowel, { category: 'adjective', lemma, values: [FEMININE] });
   addReading(index, forms.adverb, { category: 'adverb', lemma });
 }
 

@@ -64,6 +64,13 @@ function readCells(row, columns) {
   return columns.map((column) => splitAlternatives(row[column]));
 }
 
+/** A lemma in -is or -us takes no -s, so a variant among its `inflectedForms` is a plain form too. */
+function listVariantsInS(lemma, inflectedForms) {
+  return /[iu]s$/.test(lemma)
+    ? inflectedForms.filter((form) => form.endsWith(lemma.slice(-2)))
+    : [];
+}
+
 /** Returns 'm', 'f', or null when the evidence allows both genders. */
 function resolveGender(row, consultGender) {
   const rarerCount = Math.min(row.masc_articles, row.fem_articles);
@@ -94,18 +101,11 @@ function addNoun(index, row, consultGender) {
   const gender = resolveGender(row, consultGender);
   const addForms = (forms, values) => addReading(index, forms, { category: 'noun', lemma, values });
   const regularPlural = addPluralEnding(lemma);
+  const plurals = splitAlternatives(row.plural).filter((form) => form !== lemma);
   const feminines = splitAlternatives(row.feminine);
 
-  addForms(lemma, filterByGender(SINGULARS, gender));
-  addForms(
-    [
-      ...new Set([
-        regularPlural,
-        ...splitAlternatives(row.plural).filter((form) => form !== lemma),
-      ]),
-    ],
-    filterByGender(PLURALS, gender),
-  );
+  addForms([lemma, ...listVariantsInS(lemma, plurals)], filterByGender(SINGULARS, gender));
+  addForms([...new Set([regularPlural, ...plurals])], filterByGender(PLURALS, gender));
   addForms(feminines, [FEMININE]);
   addForms(
     feminines.map((form) => `${form}s`),
@@ -121,7 +121,7 @@ function addAdjective(index, row) {
   const { lemma } = row;
   const forms = readCells(row, ADJECTIVE_COLUMNS);
   const [attributive, predicative, feminine, masculinePlural, femininePlural] = forms;
-  const isInvariable = predicative.length === 0 && feminine.length === 0;
+  const isInvariable = feminine.length === 0 && (predicative.length === 0 || lemma.endsWith('a'));
   if (isInvariable && /(al|ic|iv|nt|ar)$/.test(lemma)) {
     const regularDeclension = ['', 's', 'a', 's', 'as'].map((ending) => lemma + ending);
     addDeclension(index, {
@@ -147,7 +147,7 @@ function addAdjective(index, row) {
     lemma,
     inflections: ADJECTIVE_INFLECTIONS,
     forms: [
-      attributive,
+      [...attributive, ...listVariantsInS(lemma, predicative)],
       [...predicative, ...extraForms],
       feminine,
       [...plural, ...extraForms],

@@ -21,7 +21,7 @@ import {
 import { createFault } from './createFault.mjs';
 
 const PARTICIPLE_PATTERN = /([ai]u|[ai]da|ai|tga?|ess|essa|[ie][ae]rta?|scrett?a?|schiet)s?$/;
-const MEASURE_NOUNS = createWordSet('tec pèr pau zic tozzel');
+const MEASURE_NOUNS = createWordSet('tec pèr pau zic tozzel gram grams kilo kilos liter liters');
 // Without a determiner these nouns qualify the adjective: per part, dus meters.
 const QUALIFYING_NOUNS = createWordSet('part colur meter meters kilometers onns');
 const LANGUAGE_NAMES = createWordSet(
@@ -68,6 +68,7 @@ export function checkAdjectiveBeforeNoun(phrase) {
   }
   const isBare = !determiner && !numeral;
   const canBeSeparate =
+    (head.isInOpenText && !isPreposition(phrase.first.previous)) ||
     adjective.participleLemmas.length > 0 ||
     adjective.isLikelyVerb ||
     isPreposition(adjective) ||
@@ -105,7 +106,8 @@ function canModifyEarlierNoun(adjective, phrase) {
   if (canBeParticiple(adjective) || !phrase.determiner) {
     return listClauseTokensBefore(preposition).some(agreesWithAdjective);
   }
-  return !values.includes(MASCULINE) && agreesWithAdjective(preposition.previous);
+  const isIndefinite = phrase.determiner.determiner.kind === 'indefinite';
+  return !isIndefinite && !values.includes(MASCULINE) && agreesWithAdjective(preposition.previous);
 }
 
 /** True if `adjective` can be a participle of the clause's verb, or open a reduced clause. */
@@ -123,7 +125,7 @@ function canBePredicate(adjective, phrase) {
   const values = adjective.adjectiveInflections;
   const tokens = listClauseTokensBefore(phrase.first);
   const hasPreposition = getPreposition(phrase) !== null;
-  if (phrase.determiner?.determiner.kind === 'indefinite' && !hasPreposition) {
+  if (phrase.determiner?.determiner.kind === 'indefinite') {
     return false;
   }
   if (!tokens.some(isCopula)) {
@@ -153,7 +155,7 @@ function canBeLanguageObject(token) {
 
 /** True if `token` can be a verb, noun, preposition or adverb in its position. */
 function hasNonAdjectiveReading(token) {
-  if (RELATIONAL_ADJECTIVE_PATTERN.test(token.form) && !token.isLikelyVerb) {
+  if (RELATIONAL_ADJECTIVE_PATTERN.test(token.form) && !(token.isKnown && token.isLikelyVerb)) {
     return ADVERBIAL_ADJECTIVES.has(token.form);
   }
   const hasVerbForm = canBeFiniteVerb(token) || token.form.endsWith('ai');
@@ -171,12 +173,15 @@ function hasNonAdjectiveReading(token) {
 }
 
 function hasCertainHead({ determiner, head }) {
+  if (MEASURE_NOUNS.has(head.form)) {
+    return false;
+  }
   if (determiner) {
-    return (isNoun(head) || head.nameKind) && !MEASURE_NOUNS.has(head.form);
+    return isNoun(head) || !head.isKnown;
   }
   const hasOtherReading =
     head.isLikelyVerb || head.isInfinitive || head.canBeAdverb || isAdjectival(head);
-  return !hasOtherReading && !QUALIFYING_NOUNS.has(head.form);
+  return !hasOtherReading && !head.isInOpenText && !QUALIFYING_NOUNS.has(head.form);
 }
 
 export function checkAdjectiveAfterNoun(phrase) {

@@ -10,10 +10,13 @@ import {
 import { DETERMINERS } from '../lexicon/functionWords.mjs';
 import { isNounEgl, listNominalInflections, parseNounPhrase } from '../syntax/nounPhrases.mjs';
 import {
+  canBeFiniteVerb,
   hasVerbInClause,
+  isAdjectival,
   isConjunction,
   isCopula,
   isNoun,
+  isPersonalPronoun,
   isPreposition,
   startsWithConsonant,
   startsWithVowel,
@@ -24,10 +27,17 @@ const ATTRIBUTIVE_DEMONSTRATIVES = new Map([
   ['quel', 'quei'],
   ['tschel', 'tschei'],
 ]);
+// These stand alone more often than before a noun.
+const SUBJECT_DETERMINERS = ['negin', 'lez'];
+const NOUN_SUFFIX_PATTERN = /(iun|tad|ment|[ai]da|etta|[eo]nza|ientscha)s?$/;
 const NUMERAL_INFLECTIONS = { dus: [MASCULINE_PLURAL], duas: [FEMININE_PLURAL] };
 
 /** True if the determiner can be a pronoun, with `head` as its predicate or participle. */
-function canBePronounAndPredicate({ determiner, adjectives, head }) {
+function canBePronounAndPredicate({ determiner, numeral, adjectives, head }) {
+  const canBeVerbal = canBeFiniteVerb(head) || head.participleLemmas.length > 0 || !isNoun(head);
+  if (SUBJECT_DETERMINERS.includes(determiner.form) && adjectives.length === 0 && canBeVerbal) {
+    return true;
+  }
   if (determiner.determiner.kind !== 'demonstrative' || isPreposition(determiner.previous)) {
     return false;
   }
@@ -43,7 +53,20 @@ function canBePronounAndPredicate({ determiner, adjectives, head }) {
       isPreposition(head.next) ||
       isConjunction(head.next) ||
       head.form === 'caussa');
-  return canBeUninflected || canBePredicateNoun;
+  // An amount follows its inverted subject: cul paun fa quei trenta francs.
+  const precedesAmount =
+    determiner.form === 'quei' && numeral && canBeFiniteVerb(determiner.previous);
+  return canBeUninflected || canBePredicateNoun || precedesAmount;
+}
+
+/** True if, in an open text, the head's inflection is a guess or the determiner can be a pronoun. */
+function isUncertainPhrase({ determiner, head }) {
+  const { kind } = determiner.determiner;
+  const isGuessed = !head.isKnown && !head.nameKind && !NOUN_SUFFIX_PATTERN.test(head.form);
+  const canBePronoun =
+    isPersonalPronoun(determiner) ||
+    (kind === 'quantifier' && (isAdjectival(head) || canBeFiniteVerb(head)));
+  return head.isInOpenText && (isGuessed || canBePronoun);
 }
 
 function listAgreeingForms({ paradigm = {} }, inflections) {
@@ -61,7 +84,18 @@ export function checkDeterminerAgreement(phrase) {
     head.isInfinitive && determiner.determiner.inflections.includes(MASCULINE);
   // "L'auter" is the one masculine that takes the elided article.
   const isElidedAuter = determiner.form.endsWith("l'") && determiner.next.form === 'auter';
-  if (isElidedAuter || canBePronounAndPredicate(phrase) || isNominalizedInfinitive) {
+  // A superlative predicate takes -s: el ei il pli gronds.
+  const isSuperlative =
+    determiner.form === 'il' &&
+    head.previous.form === 'pli' &&
+    head.adjectiveInflections.includes(PREDICATIVE);
+  if (
+    isUncertainPhrase(phrase) ||
+    isSuperlative ||
+    isElidedAuter ||
+    canBePronounAndPredicate(phrase) ||
+    isNominalizedInfinitive
+  ) {
     return null;
   }
   const forms = listAgreeingForms(determiner.determiner, inflections).map((form) => `"${form}"`);
@@ -83,7 +117,9 @@ export function checkNumeralAgreement({ numeral, head }) {
     return null;
   }
   const expected = NUMERAL_INFLECTIONS[numeral.form] ?? PLURALS;
-  if (hasOverlap(expected, listNominalInflections(head))) {
+  // Some units of measure are invariable: tschien pertschien.
+  const canBeUnit = head.isInOpenText && !hasOverlap(head.nounInflections, PLURALS);
+  if (canBeUnit || hasOverlap(expected, listNominalInflections(head))) {
     return null;
   }
   return createFault(
@@ -93,7 +129,7 @@ export function checkNumeralAgreement({ numeral, head }) {
   );
 }
 
-export function checkArticleForm(token, { requiresElision }) {
+export function checkArticleForm(token) {
   const { determiner, next } = token;
   if (!determiner?.paradigm || isNounEgl(token)) {
     return null;
@@ -112,8 +148,9 @@ export function checkArticleForm(token, { requiresElision }) {
   const vowelSlot = `${slot}BeforeVowel`;
   const isArticle = ['definite', 'indefinite', 'fused'].includes(kind);
   const isPronoun = /^(el|ella|ina)$/.test(token.form) && !parseNounPhrase(token);
-  // Native writers often leave "ina" and fused feminines such as "dalla" whole before a vowel.
-  const isOptional = slot === 'feminine' && kind !== 'definite' && !requiresElision;
+  // Native writers often leave "ina" and fused feminines such as "dalla" whole before a vowel,
+  // and "la" before i-.
+  const isOptional = slot === 'feminine' && (kind !== 'definite' || next.form.startsWith('i'));
   const needsVowelForm =
     isArticle &&
     !isOptional &&

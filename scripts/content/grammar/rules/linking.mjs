@@ -24,7 +24,7 @@ function isElisionOptional({ form, next }) {
   );
 }
 
-export function checkLinking(token, { requiresElision }) {
+export function checkLinking(token) {
   const { form, next } = token;
   const row = LINKING_FORMS.find((forms) => forms.includes(form));
   if (!row) {
@@ -34,8 +34,8 @@ export function checkLinking(token, { requiresElision }) {
   if (
     form === consonantForm &&
     startsWithVowel(next) &&
-    !next.nameKind &&
-    (requiresElision || !isElisionOptional(token))
+    next.nameKind !== 'unlisted' &&
+    !isElisionOptional(token)
   ) {
     return createFault(
       'linking',
@@ -47,4 +47,10 @@ export function checkLinking(token, { requiresElision }) {
     return createFault('linking', [token, next], `expected "${consonantForm}" before a consonant`);
   }
   return null;
+}
+
+export function checkElision(token) {
+  return token.text.endsWith("'") && token.isKnown && startsWithConsonant(token.next)
+    ? createFault('linking', [token, token.next], 'expected no elision before a consonant')
+    : null;
 }

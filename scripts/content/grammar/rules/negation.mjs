@@ -13,7 +13,12 @@ export function checkNegation(token) {
   if (form === "n'" || (form === 'na' && canBeFiniteVerb(next))) {
     return createFault('negation', [token, next], CAUSE);
   }
-  if (!NEGATIONS.has(form) || !canBeFiniteVerb(next)) {
+  // A negative command starts with the negation: buca va!
+  const isCommand =
+    (previous.isBoundary || previous.form === 'lu') &&
+    next.isImperative &&
+    !['jeu', 'el', 'ella'].includes(next.next.form);
+  if (!NEGATIONS.has(form) || !canBeFiniteVerb(next) || isCommand) {
     return null;
   }
   const followsOpeningPronoun = isPersonalPronoun(previous) && previous.startsSentence;

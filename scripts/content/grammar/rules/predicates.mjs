@@ -13,14 +13,16 @@ import {
 } from '../lexicon/inflections.mjs';
 import { isClauseVerb } from '../syntax/isClauseVerb.mjs';
 import { modifiesNextNoun, parseNounPhrase } from '../syntax/nounPhrases.mjs';
-import { findSubject } from '../syntax/subjects.mjs';
+import { findSubject, isUncertainSubject } from '../syntax/subjects.mjs';
 import {
   isAdjectival,
   isConjunction,
   isCopula,
+  isNoun,
   isPersonalPronoun,
   isPreposition,
   skipTokens,
+  startsPrepositionalPhrase,
 } from '../syntax/tokenQueries.mjs';
 import { ADVERBIAL_ADJECTIVES } from './adjectives.mjs';
 import { createFault } from './createFault.mjs';
@@ -48,10 +50,10 @@ function skipAttributes(head, inflections) {
   );
 }
 
-/** Returns the first token from `token` onwards that is in no adverb or prepositional phrase. */
+/** Skips the adverbs from `token` onwards and, except in an open text, the prepositional phrases. */
 function skipAdverbials(token) {
   const first = skipTokens(token, isAdverbial);
-  if (!isPreposition(first) && first.determiner?.kind !== 'fused') {
+  if (first.isInOpenText || !startsPrepositionalPhrase(first)) {
     return first;
   }
   const object = isPreposition(first) ? first.next : first;
@@ -92,7 +94,7 @@ function listPredicates(token) {
     COORDINATORS.has(candidate.next.form) && skipTokens(candidate.next.next, isAdverbial);
   const isCoordinated =
     conjunct && isAdjectival(conjunct) && conjunct.next.isBoundary && !conjunct.isLikelyVerb;
-  return isCoordinated ? [candidate, conjunct] : [candidate];
+  return isCoordinated && !token.isInOpenText ? [candidate, conjunct] : [candidate];
 }
 
 function findPredicateStart(verb, subject) {
@@ -127,7 +129,15 @@ function canBeUninflected(predicate, subject) {
   const isRole = ROLE_NOUNS.has(form) && subject.predicates.includes(PREDICATIVE);
   const modifiesPreposition = form === 'cuort' && ['avon', 'suenter'].includes(next.form);
   const isTutAuter = form === 'auter' && predicate.previous.form === 'tut';
+  // A predicate noun does not agree with its subject.
+  const canBeNoun =
+    predicate.isInOpenText &&
+    !subject.isPronoun &&
+    !subject.isNeuter &&
+    isNoun(predicate) &&
+    predicate.participleLemmas.length === 0;
   return (
+    canBeNoun ||
     isTutAuter ||
     INVARIABLE_PREDICATES.has(form) ||
     isRole ||
@@ -153,7 +163,7 @@ export function checkPredicateAgreement(verb) {
   const predicate = listPredicates(start).find(
     (token) => !hasOverlap(token.adjectiveInflections, expected),
   );
-  if (!predicate || canBeUninflected(predicate, subject)) {
+  if (!predicate || canBeUninflected(predicate, subject) || isUncertainSubject(subject, verb)) {
     return null;
   }
   const expectedText = subject.isNeuter ? 'plain form' : formatAlternatives(expected);

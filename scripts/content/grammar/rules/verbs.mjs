@@ -2,9 +2,10 @@ import { NUMERALS } from '../lexicon/functionWords.mjs';
 import { MASCULINE, formatAlternatives, hasOverlap } from '../lexicon/inflections.mjs';
 import { isClauseVerb } from '../syntax/isClauseVerb.mjs';
 import { listNominalInflections, modifiesNextNoun } from '../syntax/nounPhrases.mjs';
-import { findSubject, findSubjectAfter } from '../syntax/subjects.mjs';
+import { findSubject, findSubjectAfter, isUncertainSubject } from '../syntax/subjects.mjs';
 import {
   canBeFiniteVerb,
+  hasVerbInClause,
   isAdjectival,
   isConjunction,
   isCopula,
@@ -14,9 +15,11 @@ import {
   listClauseTokensAfter,
   skipTokens,
   startsClause,
+  startsWithConsonant,
 } from '../syntax/tokenQueries.mjs';
 import { createFault } from './createFault.mjs';
 
+const VERBS_WITH_IMPERSONAL_SUBJECT = ['dar', 'far', 'ir', 'plover', 'never', 'vegnir', 'duvrar'];
 const ESSER_PARTICIPLE_LEMMAS = ['esser', 'ir', 'vegnir'];
 
 function listPersons(verb) {
@@ -95,7 +98,7 @@ export function checkSubjectAgreement(verb) {
       return null;
     }
   }
-  if (hasOverlap(subject.persons, listPersons(verb))) {
+  if (hasOverlap(subject.persons, listPersons(verb)) || isUncertainSubject(subject, verb)) {
     return null;
   }
   if (!subject.isPronoun && hasAlternativeSubject(verb, subject)) {
@@ -110,7 +113,10 @@ export function checkSubjectAgreement(verb) {
 
 export function checkFiniteVerbAfterPronoun(token) {
   const { next } = token;
-  const isNonFinite = (next.isInfinitive || next.isImperative) && !canBeFiniteVerb(next);
+  // The bare stem of Rumantsch Grischun is often a Sursilvan noun: jeu lavur.
+  const isBareStem = token.form === 'jeu' && isNoun(next) && !hasVerbInClause(token);
+  const isNonFinite =
+    (next.isInfinitive || next.isImperative || isBareStem) && !canBeFiniteVerb(next);
   if (
     !isPersonalPronoun(token) ||
     !token.startsSentence ||
@@ -127,21 +133,45 @@ export function checkFiniteVerbAfterPronoun(token) {
 }
 
 export function checkImpersonalSubject(token) {
-  if (token.form !== 'ei' || token.next.form !== 'ei' || !startsClause(token)) {
+  const { form, next } = token;
+  if (!startsClause(token)) {
     return null;
   }
-  return createFault(
-    'impersonal-subject',
-    [token, token.next],
-    'expected "igl ei", or "eis ei" when inverted',
-  );
+  const report = (cause) => createFault('impersonal-subject', [token, next], cause);
+  if (next.form === 'ei') {
+    return ['ei', 'i'].includes(form)
+      ? report('expected "igl ei", or "eis ei" when inverted')
+      : null;
+  }
+  const isImpersonalVerb =
+    next.persons.includes('el') &&
+    hasOverlap(next.verbLemmas, VERBS_WITH_IMPERSONAL_SUBJECT) &&
+    startsWithConsonant(next);
+  return ['i', 'igl'].includes(form) && isImpersonalVerb
+    ? report(`expected "ei ${next.text}"`)
+    : null;
+}
+
+/** Returns the token in the position of the participle or infinitive that `auxiliary` governs. */
+function findMainVerb(auxiliary) {
+  return skipTokens(auxiliary.next, (token) => token.isAdverb || isPersonalPronoun(token));
+}
+
+export function checkFutureParticle(verb) {
+  if (!verb.verbLemmas.includes('vegnir') || !canBeFiniteVerb(verb)) {
+    return null;
+  }
+  const infinitive = findMainVerb(verb);
+  return infinitive.isInfinitive && !isAdjectival(infinitive)
+    ? createFault('future', [verb, infinitive], `expected "a" or "ad" before "${infinitive.text}"`)
+    : null;
 }
 
 export function checkPerfectAuxiliary(verb) {
   if (!verb.verbLemmas.includes('haver')) {
     return null;
   }
-  const participle = skipTokens(verb.next, (token) => token.isAdverb || isPersonalPronoun(token));
+  const participle = findMainVerb(verb);
   if (
     participle.participleLemmas.length === 0 ||
     isNoun(participle) ||
@@ -156,7 +186,8 @@ export function checkPerfectAuxiliary(verb) {
       `expected a form of "esser" with "${participle.text}"`,
     );
   }
-  return participle.adjectiveInflections.includes(MASCULINE)
+  // An inflected participle can be an attribute of the object.
+  return participle.isInOpenText || participle.adjectiveInflections.includes(MASCULINE)
     ? null
     : createFault(
         'perfect-auxiliary',

@@ -37,7 +37,10 @@ function isVerbOfNominalHomograph(token) {
     (isNoun(previous) || previous.nameKind) &&
     !modifiesNextNoun(previous) &&
     !previous.isLikelyVerb;
-  const canBeAttribute = hasOverlap(previous.nounInflections, token.adjectiveInflections);
+  // The adjective readings of "vegn" (twenty) and "van" (vain) are negligible after a noun.
+  const canBeAttribute =
+    !['vegn', 'van'].includes(token.form) &&
+    hasOverlap(previous.nounInflections, token.adjectiveInflections);
   const hasOtherVerb =
     hasVerbInClause(token) ||
     listClauseTokensBefore(token).some((other) => other.isLikelyVerb && !other.previous.determiner);

@@ -17,6 +17,8 @@ const PRENOMINAL_ADJECTIVES = createWordSet(`
   bien bi grond pign niev vegl giuven emprem secund tierz quart davos auter entir medem agen
   proxim liung cuort ault bass ferm car pauper ver sulet mez meglier schliet gries different
   ulteriur pauc singul numerus vargau tal cert impurtont spir mender endretg dretg biar`);
+// An unlisted word after one of these is a noun of its gender and number.
+const ARTICLES = createWordSet('il la ils las in ina dil dalla dils dallas');
 // Determiners that also stand alone as pronouns.
 const PRONOUN_HOMOGRAPHS = createWordSet('el ella els ellas');
 
@@ -119,6 +121,38 @@ export function modifiesNextNoun(token) {
   );
 }
 
+/** True if `token` is "meins" (minus) in a time of day, and not the noun "month": las nov meins tschun. */
+function isClockMinus({ form, previous, next }) {
+  const followsHour =
+    (NUMERALS.has(previous.form) || previous.form === 'ina') &&
+    /(las|l')$/.test(previous.previous.form);
+  return form === 'meins' && followsHour && !next.isBoundary;
+}
+
+/** True if `token` only looks like the head of a phrase: quella davos la casa, ils rodund 200. */
+function isFunctionWordInContext(token) {
+  const { next } = token;
+  const precedesObject =
+    (next.determiner && next.determiner.kind !== 'fused') ||
+    isPersonalPronoun(next) ||
+    next.nameKind ||
+    ['mei', 'tei'].includes(next.form);
+  const modifiesNumber = token.precedesDigit && isAdjectival(token) && !isNoun(token);
+  return (isPreposition(token) && precedesObject) || modifiesNumber || isClockMinus(token);
+}
+
+/** Lists the inflections of `head` after `determiner`; none if it cannot head a noun phrase. */
+function listHeadInflections(head, determiner) {
+  const inflections = intersectLists(NOUN_INFLECTIONS, listNominalInflections(head));
+  const isSingleName = head.nameKind && !head.next.nameKind;
+  const isUnlisted = isSingleName || (!head.isKnown && !head.nameKind && head.form !== '');
+  if (isUnlisted && ARTICLES.has(determiner?.form) && inflections.length === 0) {
+    return determiner.determiner.inflections;
+  }
+  const canBeHead = isNoun(head) || (determiner && (isAdjectival(head) || isSingleName));
+  return canBeHead && !isFunctionWordInContext(head) ? inflections : [];
+}
+
 /**
  * Parses the noun phrase that starts at `first`, up to its head. Returns
  * `{ first, determiner, numeral, adjectives, head, inflections }` or null. `inflections` holds what
@@ -141,11 +175,7 @@ export function parseNounPhrase(first) {
   }
 
   const head = current;
-  const isSingleName = head.nameInflections.length > 0 && !head.next.nameKind;
-  if (!isNoun(head) && !(determiner && (isAdjectival(head) || isSingleName))) {
-    return null;
-  }
-  const headInflections = intersectLists(NOUN_INFLECTIONS, listNominalInflections(head));
+  const headInflections = listHeadInflections(head, determiner);
   if (headInflections.length === 0) {
     return null;
   }

@@ -1,4 +1,4 @@
-import { COORDINATORS, MODAL_VERBS, createWordSet } from '../lexicon/functionWords.mjs';
+import { COORDINATORS, MODAL_VERBS, NUMERALS, createWordSet } from '../lexicon/functionWords.mjs';
 import {
   FEMININE,
   FEMININE_PLURAL,
@@ -21,6 +21,7 @@ import {
   listClauseTokensBefore,
   skipAdverbs,
   skipTokens,
+  startsPrepositionalPhrase,
 } from './tokenQueries.mjs';
 
 const EITHER_SINGULAR = [PREDICATIVE, FEMININE];
@@ -52,7 +53,7 @@ const NAME_PREDICATES = {
 };
 const NOMINATIVE_PRONOUNS = createWordSet('jeu ti ins ei');
 // A phrase with one of these heads is often an adverbial of time or a quantity, not the subject.
-const ADVERBIAL_NOUN_PATTERN =
+export const ADVERBIAL_NOUN_PATTERN =
   /^(onn|di|gi|ga|gada|sera|damaun|notg|jamna|meins|temps|ura|stad|unviern|atun|primavera|gliendisdis|mardis|mesjamna|gievgia|venderdis|sonda|dumengia|suentermiezdi|avonmiezdi|mument|part|pèr|mesadad|massa|maioritad|diember|fin)s?$/;
 const NEUTER_PRONOUNS = createWordSet("quei igl gl' ei tut");
 
@@ -213,12 +214,34 @@ function hasOpenSubjectPosition(verb) {
   }
   const [first] = tokens;
   const opensWithAdverbial =
-    isPreposition(first) ||
-    first.determiner?.kind === 'fused' ||
+    startsPrepositionalPhrase(first) ||
     tokens.every(
       (token) =>
         token.isAdverb || (token.canBeAdverb && !token.determiner && !token.form.endsWith('s')),
     );
   const hasOtherClause = tokens.some(isUnambiguousVerb);
   return first.previous.isBoundary && opensWithAdverbial && !hasOtherClause;
+}
+
+/** True if `verb` precedes a bare noun or a numeral, which can be its subject. */
+function precedesBareNoun(verb) {
+  const next = skipAdverbs(verb.next);
+  const isPluralNoun = hasOverlap(next.nounInflections, PLURALS) && !isAdjectival(next);
+  return verb.persons.includes('els') && (isPluralNoun || NUMERALS.has(next.form));
+}
+
+/** True if `subject` stands in an open text, in a position where it can have another role. */
+export function isUncertainSubject(subject, verb) {
+  const { first, last } = subject;
+  if (!verb.isInOpenText || subject.isNeuter || NOMINATIVE_PRONOUNS.has(first.form)) {
+    return false;
+  }
+  if (subject.isPronoun) {
+    return (
+      first.start > verb.start && !isAuxiliary(verb) && hasOverlap(verb.persons, ['el', 'els'])
+    );
+  }
+  const isSimplePhrase = parseSubject(first)?.last === last && first.nameKind !== 'unlisted';
+  const afterAttributes = skipTokens(last.next, (token) => token !== verb && isAdjectival(token));
+  return !isSimplePhrase || afterAttributes !== verb || precedesBareNoun(verb);
 }

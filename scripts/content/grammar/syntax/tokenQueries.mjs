@@ -35,6 +35,10 @@ export function isPreposition(token) {
   );
 }
 
+export function startsPrepositionalPhrase(token) {
+  return isPreposition(token) || token.determiner?.kind === 'fused';
+}
+
 export function isConjunction(token) {
   return COORDINATORS.has(token.form) || SUBORDINATORS.has(token.form);
 }

@@ -6,14 +6,19 @@ const SENTENCE_END_PATTERN = /[.!?:…«"„“‹–—]/;
  * Returns the words of `text` as tokens that carry their lexicon entry. `previous` and `next` link
  * words that only a space separates; at punctuation they lead to a boundary token, whose `form` is
  * empty and whose links lead to itself. `nextAfterComma` links across a comma.
+ *
+ * An open text has a word outside the course. The lexicon may lack readings of such a word, so where
+ * `isInOpenText` is set the rules skip the constructions that allow a second parse.
  */
 export function tokenizeText(text, lexicon) {
   const boundary = { ...lexicon.emptyEntry, text: '', isBoundary: true };
   boundary.previous = boundary;
   boundary.next = boundary;
 
+  const words = splitWords(text);
+  const isInOpenText = !words.every((word) => lexicon.isCourseWord(word.text));
   const tokens = [];
-  for (const word of splitWords(text)) {
+  for (const word of words) {
     const lastToken = tokens.at(-1);
     const separator = text.slice(lastToken?.end ?? 0, word.start);
     const startsSentence = !lastToken || SENTENCE_END_PATTERN.test(separator);
@@ -24,6 +29,8 @@ export function tokenizeText(text, lexicon) {
       start: word.start,
       end: word.end,
       startsSentence,
+      isInOpenText,
+      precedesDigit: /^ \d/.test(text.slice(word.end, word.end + 2)),
       previous: boundary,
       next: boundary,
       nextAfterComma: boundary,
