@@ -44,19 +44,19 @@ groups:
         spellings: [sch, s]
         examples: [cudisch, scola, star]
         descriptions:
-          en: "The sh of “ship”, written sch. A plain s also sounds like this before c, p, t and tg, so *scola* begins with “shk”."
-          de: "Wie in «Schule». Auch s klingt vor c, p, t und tg so, selbst im Wortinnern, wie im schweizerdeutschen «Fäscht»."
-          it: "La sc di «scena»: sch non si legge mai come in «schema». Suona così anche la s davanti a c, p, t e tg, un po' come in napoletano."
-          fr: "Le ch de « chat », écrit sch. Un simple s se prononce de même devant c, p, t et tg : *scola* commence par « chk »."
+          en: "The sh of “ship”, written sch. A plain s also sounds like this before c, p, t and tg, so *scola* begins with “shk”. The same goes for s before l and m."
+          de: "Wie in «Schule». Auch s klingt vor c, p, t und tg so, selbst im Wortinnern, wie im schweizerdeutschen «Fäscht». Dasselbe gilt vor l und m."
+          it: "La sc di «scena»: sch non si legge mai come in «schema». Suona così anche la s davanti a c, p, t e tg, un po' come in napoletano. Lo stesso vale davanti a l e m."
+          fr: "Le ch de « chat », écrit sch. Un simple s se prononce de même devant c, p, t et tg : *scola* commence par « chk ». C'est aussi le cas devant l et m."
       - id: voiced-sch
         ipa: ʒ
         spellings: [sch, s]
         examples: [caschiel, cuschina, sbagl]
         descriptions:
-          en: "The s of “measure”. It is the second sound of sch, and only the transcription tells you which one a word has. A plain s also sounds like this before b, d, g and other voiced consonants."
-          de: "Stimmhaft wie das j im französischen «jour». Ob sch so oder wie in «Schule» klingt, verrät dir nur die Lautschrift. Auch s vor b, d, g und anderen stimmhaften Konsonanten wird so gesprochen."
-          it: "La j di «abat-jour». È il secondo suono di sch, e solo la trascrizione ti dice quale dei due usare. Suona così anche la s davanti a b, d, g e ad altre consonanti sonore."
-          fr: "Le j de « jour ». C'est le second son de sch, et seule la transcription vous dit lequel employer. Un simple s se prononce de même devant b, d, g et d'autres consonnes sonores."
+          en: "The s of “measure”. It is the second sound of sch, and only the transcription tells you which one a word has. A plain s also sounds like this before b, d, g and v."
+          de: "Stimmhaft wie das j im französischen «jour». Ob sch so oder wie in «Schule» klingt, verrät dir nur die Lautschrift. Auch s vor b, d, g und v wird so gesprochen."
+          it: "La j di «abat-jour». È il secondo suono di sch, e solo la trascrizione ti dice quale dei due usare. Suona così anche la s davanti a b, d, g e v."
+          fr: "Le j de « jour ». C'est le second son de sch, et seule la transcription vous dit lequel employer. Un simple s se prononce de même devant b, d, g et v."
       - id: gl
         ipa: ʎ
         spellings: [gl, gli]
@@ -364,19 +364,19 @@ groups:
         spellings: [s]
         examples: [casa, meisa, baselgia]
         descriptions:
-          en: "The z of “zoo”. It is the usual sound of a single s between vowels, as in “easy”."
-          de: "Ein stimmhaftes, summendes s wie im norddeutschen «Rose», nicht das deutsche z. So klingt einfaches s meist zwischen Vokalen."
-          it: "La s sonora di «rosa», non la z italiana. È il suono abituale della s semplice tra vocali."
-          fr: "Le z de « zéro ». Comme dans « rose », c'est le son habituel d'un s seul entre voyelles."
+          en: "The z of “zoo”. It is the usual sound of a single s between vowels, as in “easy”. A few words also begin with it, such as *sur* and *sut*."
+          de: "Ein stimmhaftes, summendes s wie im norddeutschen «Rose», nicht das deutsche z. So klingt einfaches s meist zwischen Vokalen. Auch einige Wörter beginnen damit, etwa *sur* und *sut*."
+          it: "La s sonora di «rosa», non la z italiana. È il suono abituale della s semplice tra vocali. Si sente anche all'inizio di alcune parole, come *sur* e *sut*."
+          fr: "Le z de « zéro ». Comme dans « rose », c'est le son habituel d'un s seul entre voyelles. On l'entend aussi au début de quelques mots, comme *sur* et *sut*."
       - id: h
         ipa: h
         spellings: [h]
         examples: [hotel, hobi]
         descriptions:
-          en: "As in “house”, mostly in borrowed words; in *haver* and its forms it is silent. In ch, gh and sch the h has no sound of its own."
-          de: "Wie in «Haus», vor allem in Lehnwörtern; in *haver* und seinen Formen ist es stumm. In ch, gh und sch hat das h keinen eigenen Laut."
-          it: "Un soffio, come nell'inglese «house», soprattutto nei prestiti; in *haver* e nelle sue forme la h è muta. In ch, gh e sch la h non ha un suono proprio."
-          fr: "Un souffle, comme dans l'anglais « house », surtout dans les emprunts ; il est muet dans *haver* et ses formes. Dans ch, gh et sch, le h n'a pas de son propre."
+          en: "As in “house”, in *hosp* and in borrowed words. It is silent in *haver*, *habitar*, *historia* and the words related to them. In ch, gh and sch the h has no sound of its own."
+          de: "Wie in «Haus», in *hosp* und in Lehnwörtern. In *haver*, *habitar*, *historia* und verwandten Wörtern ist es stumm. In ch, gh und sch hat das h keinen eigenen Laut."
+          it: "Un soffio, come nell'inglese «house», in *hosp* e nei prestiti. In *haver*, *habitar*, *historia* e nelle parole affini la h è muta. In ch, gh e sch la h non ha un suono proprio."
+          fr: "Un souffle, comme dans l'anglais « house », dans *hosp* et dans les emprunts. Il est muet dans *haver*, *habitar*, *historia* et les mots de leur famille. Dans ch, gh et sch, le h n'a pas de son propre."
       - id: m
         ipa: m
         spellings: [m, mm]

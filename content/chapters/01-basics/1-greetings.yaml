@@ -16,11 +16,6 @@ words:
       predicative: buns
       beforeVowel: [bun']
     meanings: { en: [good], de: [gut], it: [buono], fr: [bon] }
-    hint:
-      en: describes a person or thing
-      de: beschreibt eine Person oder Sache
-      it: descrive una persona o una cosa
-      fr: décrit une personne ou une chose
     sentence: Bien di, signur Caduff!
     sentenceMeanings:
       en: Good morning, Mr Caduff!
@@ -245,7 +240,7 @@ words:
       imperfect: [plaschevel, plaschevas, plascheva, plaschevan, plaschevas, plaschevan]
       conditional: [plaschess, plaschesses, plaschess, plaschessen, plaschesses, plaschessen]
       subjunctive: [plaigi, plaigies, plaigi, plascheien, plascheies, plaigien]
-      participle: [plaschiu, plaschius, plaschida, plaschi, plaschidas]
+      participle: [plaschiu, null, null, null, null]
       imperative: [null, null]
       gerund: plaschend
     meanings: { en: [to please, pleasure], de: [gefallen, Freude], it: [piacere], fr: [plaire, plaisir] }

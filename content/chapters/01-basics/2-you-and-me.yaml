@@ -61,7 +61,12 @@ words:
     headword: el
     pos: pronoun
     pronunciation: el
-    meanings: { en: [he, him], de: [er, ihn], it: [lui, egli], fr: [il, lui] }
+    meanings: { en: [he, him, it], de: [er, ihn], it: [lui, egli, esso], fr: [il, lui] }
+    hint:
+      en: "a man, a boy or a masculine noun"
+      de: "ein Mann, ein Junge oder ein männliches Nomen"
+      it: "un uomo, un ragazzo o un nome maschile"
+      fr: "un homme, un garçon ou un nom masculin"
     sentence: Gion? El ei da Trun.
     sentenceMeanings:
       en: Gion? He's from Trun.
@@ -72,12 +77,12 @@ words:
     headword: ella
     pos: pronoun
     pronunciation: ˈelə
-    meanings: { en: [she, her], de: [sie], it: [lei], fr: [elle] }
+    meanings: { en: [she, her, it], de: [sie], it: [lei, essa], fr: [elle] }
     hint:
-      en: one woman or girl
-      de: eine Frau oder ein Mädchen
-      it: una donna o una ragazza
-      fr: une femme ou une fille
+      en: "a woman, a girl or a feminine noun"
+      de: "eine Frau, ein Mädchen oder ein weibliches Nomen"
+      it: "una donna, una ragazza o un nome femminile"
+      fr: "une femme, une fille ou un nom féminin"
     sentence: E Barla? Ella ei da Vrin.
     sentenceMeanings:
       en: And Barla? She's from Vrin.
@@ -159,11 +164,6 @@ words:
       inverted: [eis, eisi]
       variant: [sundel, fuvel, fuvas, fuva, fuvan]
     meanings: { en: [to be], de: [sein], it: [essere], fr: [être] }
-    hint:
-      en: the verb
-      de: das Verb
-      it: il verbo
-      fr: le verbe
     sentence: Jeu sun cuntenta dad esser cheu.
     sentenceMeanings:
       en: I'm happy to be here.
@@ -237,13 +237,20 @@ words:
         dall': [da, l']
         dils: [da, ils]
         dallas: [da, las]
-    meanings: { en: [of, from], de: [von, aus], it: [di, da], fr: [de] }
+    meanings: { en: [of, from, by], de: [von, aus], it: [di, da], fr: [de, par] }
     sentence: Signur Huonder ei da Mustér.
     sentenceMeanings:
       en: Mr Huonder is from Disentis.
       de: Herr Huonder ist aus Disentis.
       it: Il signor Huonder è di Disentis.
       fr: Monsieur Huonder est de Disentis.
+    phrases:
+      - rm: dallas sis
+        meanings:
+          en: at six o'clock
+          de: um sechs Uhr
+          it: alle sei
+          fr: à six heures
   - id: vischin
     headword: vischin
     pos: noun

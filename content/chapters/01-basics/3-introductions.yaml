@@ -210,11 +210,6 @@ words:
       gerund: stond
       variant: [stundel]
     meanings: { en: [to live, to stay, to stand], de: [wohnen, bleiben, stehen], it: [abitare, stare, stare in piedi], fr: [habiter, rester, être debout] }
-    hint:
-      en: the short everyday verb
-      de: das kurze Alltagsverb
-      it: il verbo breve di tutti i giorni
-      fr: le verbe court de tous les jours
     sentence: Jeu sun da Berna, mo jeu stun a Glion.
     sentenceForm: stun
     sentenceMeanings:

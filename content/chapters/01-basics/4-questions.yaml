@@ -105,11 +105,6 @@ words:
     pos: adverb
     pronunciation: bɛjn
     meanings: { en: [well], de: [gut, wohl], it: [bene], fr: [bien] }
-    hint:
-      en: says how something goes or is done
-      de: sagt, wie etwas geht oder getan wird
-      it: dice come va o come si fa qualcosa
-      fr: dit comment une chose va ou se fait
     sentence: Ti discuoras bein romontsch, Laura!
     sentenceMeanings:
       en: You speak Romansh well, Laura!
@@ -132,6 +127,13 @@ words:
       de: Wer ist dieser Mann? Der neue Nachbar?
       it: Chi è quell'uomo? Il nuovo vicino?
       fr: Qui est cet homme ? Le nouveau voisin ?
+    phrases:
+      - rm: tgi che
+        meanings:
+          en: "whoever, who"
+          de: wer
+          it: chi
+          fr: "celui qui, qui"
   - id: tgei
     headword: tgei
     pos: pronoun
@@ -198,6 +200,13 @@ words:
       de: 'Zwei Formen sind kurz: *ti vegns*, *el vegn*. «Komm!» heisst *neu*.'
       it: 'Due forme sono brevi: *ti vegns*, *el vegn*. «Vieni!» si dice *neu*.'
       fr: 'Deux formes sont courtes : *ti vegns*, *el vegn*. « Viens ! » se dit *neu*.'
+    phrases:
+      - rm: jeu vegnel ad emprender
+        meanings:
+          en: I will learn
+          de: ich werde lernen
+          it: imparerò
+          fr: j'apprendrai
   - id: buca
     headword: buca
     pos: adverb

@@ -178,6 +178,12 @@ words:
           de: ich hätte gern
           it: vorrei avere
           fr: j'aimerais avoir
+      - rm: pli bugen
+        meanings:
+          en: "rather, preferably"
+          de: lieber
+          it: più volentieri
+          fr: "plutôt, de préférence"
   - id: beiber
     headword: beiber
     pos: verb
@@ -267,7 +273,7 @@ words:
     headword: aunc
     pos: adverb
     pronunciation: awŋk
-    meanings: { en: [still, yet], de: [noch], it: [ancora], fr: [encore] }
+    meanings: { en: [still, yet, another], de: [noch], it: [ancora], fr: [encore] }
     sentence: Tgau, Rita! Stas ti aunc a Trun?
     sentenceMeanings:
       en: Hi, Rita! Do you still live in Trun?
@@ -325,7 +331,7 @@ words:
       imperfect: [custavel, custavas, custava, custavan, custavas, custavan]
       conditional: [custass, custasses, custass, custassen, custasses, custassen]
       subjunctive: [cuosti, cuosties, cuosti, custeien, custeies, cuostien]
-      participle: [custau, custaus, custada, custai, custadas]
+      participle: [custau, null, null, null, null]
       imperative: [null, null]
       gerund: custond
     meanings: { en: [to cost], de: [kosten], it: [costare], fr: [coûter] }

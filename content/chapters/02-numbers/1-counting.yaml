@@ -89,11 +89,6 @@ words:
     pos: numeral
     pronunciation: nɔf
     meanings: { en: [nine], de: [neun], it: [nove], fr: [neuf] }
-    hint:
-      en: the number
-      de: die Zahl
-      it: il numero
-      fr: le nombre
     sentence: Tgei? Nov francs per in te?
     sentenceMeanings:
       en: What? Nine francs for a tea?
@@ -194,6 +189,11 @@ words:
       imperative: [dumbra, dumbrei]
       gerund: dumbrond
     meanings: { en: [to count], de: [zählen], it: [contare], fr: [compter] }
+    hint:
+      en: "one, two, three"
+      de: "eins, zwei, drei"
+      it: "uno, due, tre"
+      fr: "un, deux, trois"
     sentence: 'Igl affon dumbra plaunsiu: in, dus, treis.'
     sentenceForm: dumbra
     sentenceMeanings:
@@ -214,7 +214,7 @@ words:
     headword: pli
     pos: adverb
     pronunciation: pli
-    meanings: { en: [more], de: [mehr], it: [più], fr: [plus] }
+    meanings: { en: [more, most], de: [mehr], it: [più], fr: [plus] }
     hint:
       en: goes before an adjective to compare
       de: steigert das folgende Adjektiv
@@ -262,11 +262,6 @@ words:
       masculinePlural: paucs
       femininePlural: paucas
     meanings: { en: [little, few], de: [wenig, wenige], it: [poco, pochi], fr: [peu] }
-    hint:
-      en: not much
-      de: nicht viel
-      it: non molto
-      fr: pas beaucoup
     sentence: Jeu prendel bia latg e pauc zucher.
     sentenceMeanings:
       en: I take a lot of milk and little sugar.
@@ -282,7 +277,7 @@ words:
       masculinePlural: tuts
       femininePlural: tuttas
       beforeVowel: [tutt']
-    meanings: { en: [all, everything], de: [alles, alle, ganz], it: [tutto, tutti], fr: [tout, tous] }
+    meanings: { en: [all, everything, everyone], de: [alles, alle, ganz], it: [tutto, tutti], fr: [tout, tous] }
     sentence: 'Caffè, te ed aua: jeu paghel tut.'
     sentenceMeanings:
       en: "Coffee, tea and water: I'm paying for everything."

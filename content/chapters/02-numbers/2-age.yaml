@@ -31,6 +31,12 @@ words:
           de: Gutes neues Jahr!
           it: Buon anno!
           fr: Bonne année !
+      - rm: ad onn
+        meanings:
+          en: per year
+          de: pro Jahr
+          it: all'anno
+          fr: par an
   - id: tredisch
     headword: tredisch
     pos: numeral

@@ -129,6 +129,12 @@ words:
           de: vor zwei Jahren
           it: due anni fa
           fr: il y a deux ans
+      - rm: avon che
+        meanings:
+          en: before (doing something)
+          de: bevor
+          it: "prima di, prima che"
+          fr: "avant de, avant que"
   - id: suenter
     headword: suenter
     pos: preposition
@@ -200,6 +206,11 @@ words:
     pos: adverb
     pronunciation: bawl
     meanings: { en: [early], de: [früh], it: [presto], fr: [tôt] }
+    hint:
+      en: the opposite of “late”
+      de: das Gegenteil von «spät»
+      it: il contrario di «tardi»
+      fr: le contraire de « tard »
     sentence: Dallas tschun la damaun? Quei ei fetg baul!
     sentenceMeanings:
       en: At five in the morning? That's very early!
@@ -243,6 +254,13 @@ words:
       de: Am Mittag kommen die Kinder nach Hause.
       it: A mezzogiorno i bambini tornano a casa.
       fr: À midi, les enfants rentrent à la maison.
+    phrases:
+      - rm: da miezdi
+        meanings:
+          en: at midday
+          de: am Mittag
+          it: a mezzogiorno
+          fr: à midi
   - id: mesanotg
     headword: mesanotg
     pos: noun

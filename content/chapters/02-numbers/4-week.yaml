@@ -30,7 +30,7 @@ words:
     pos: noun
     gender: m
     plural: gliendisdis
-    pronunciation: ʎiəndiʒˈdis
+    pronunciation: ʎəndiʒˈdis
     meanings: { en: [Monday], de: [Montag], it: [lunedì], fr: [lundi] }
     sentence: Igl ei gliendisdis, ed jeu sun gia staunchels.
     sentenceMeanings:
@@ -228,7 +228,7 @@ words:
       femininePlural: proximas
       predicative: proxims
       adverb: proximamein
-    meanings: { en: [next], de: [nächster], it: [prossimo], fr: [prochain] }
+    meanings: { en: [next, nearest], de: [nächster], it: [prossimo, più vicino], fr: [prochain, le plus proche] }
     sentence: Igl onn proxim mein nus a star a Mustér.
     sentenceMeanings:
       en: Next year we're going to live in Disentis.
@@ -301,11 +301,6 @@ words:
     forms:
       beforeVowel: [ch']
     meanings: { en: [that, who, than], de: [dass, welcher, als], it: [che, di], fr: [que, qui] }
-    hint:
-      en: joins two parts of a sentence
-      de: verbindet zwei Satzteile
-      it: collega due parti della frase
-      fr: relie deux parties de la phrase
     sentence: Jeu sun cuntents che ti vegns damaun.
     sentenceMeanings:
       en: I'm happy that you're coming tomorrow.

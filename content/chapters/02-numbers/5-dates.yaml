@@ -213,11 +213,6 @@ words:
       femininePlural: secundas
       predicative: secunds
     meanings: { en: [second], de: [zweiter], it: [secondo], fr: [deuxième, second] }
-    hint:
-      en: after the first
-      de: nach dem ersten
-      it: dopo il primo
-      fr: après le premier
     sentence: Lucia ha gia in affon, ed ussa vegn il secund.
     sentenceMeanings:
       en: Lucia already has one child, and now the second is on the way.

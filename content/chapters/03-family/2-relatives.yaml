@@ -327,7 +327,7 @@ words:
       participle: [enconuschiu, enconuschius, enconuschida, enconuschi, enconuschidas]
       imperative: [enconuscha, enconuschei]
       gerund: enconuschend
-    meanings: { en: [to know], de: [kennen], it: [conoscere], fr: [connaître] }
+    meanings: { en: [to know, to recognise], de: [kennen, erkennen], it: [conoscere, riconoscere], fr: [connaître, reconnaître] }
     hint:
       en: a person or a place
       de: eine Person oder einen Ort

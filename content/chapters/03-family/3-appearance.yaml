@@ -274,11 +274,6 @@ words:
       predicative: medems
       adverb: medemamein
     meanings: { en: [same], de: [gleich, derselbe], it: [stesso, medesimo], fr: [même] }
-    hint:
-      en: identical, not another one
-      de: identisch, kein anderer
-      it: identico, non un altro
-      fr: identique, pas un autre
     sentence: "Bab e fegl han il medem num: Giusep."
     sentenceMeanings:
       en: "Father and son have the same name: Giusep."
@@ -336,8 +331,8 @@ words:
       imperfect: [semegliavel, semegliavas, semegliava, semegliavan, semegliavas, semegliavan]
       conditional: [semegliass, semegliasses, semegliass, semegliassen, semegliasses, semegliassen]
       subjunctive: [semegli, semeglies, semegli, semeglieien, semeglieies, semeglien]
-      participle: [semegliau, semegliaus, semegliada, semegliai, semegliadas]
-      imperative: [semeglia, semegliei]
+      participle: [semegliau, null, null, null, null]
+      imperative: [null, null]
       gerund: semegliond
     meanings: { en: [to look like, to resemble], de: [gleichen, ähneln], it: [assomigliare], fr: [ressembler] }
     sentence: Sin quella foto semeglia Luregn fetg siu tat.

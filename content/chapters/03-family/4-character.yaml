@@ -139,7 +139,7 @@ words:
   - id: ruasseivel
     headword: ruasseivel
     pos: adjective
-    pronunciation: rwaˈsɛjvəl
+    pronunciation: rwəˈsɛjvəl
     forms:
       feminine: ruasseivla
       masculinePlural: ruasseivels

@@ -29,7 +29,7 @@ words:
       conditional: [naschess, naschesses, naschess, naschessen, naschesses, naschessen]
       subjunctive: [neschi, neschies, neschi, naschîen, naschîes, neschien]
       participle: [naschiu, naschius, naschida, naschi, naschidas]
-      imperative: [nescha, naschi]
+      imperative: [null, null]
       gerund: naschend
     meanings: { en: [to be born], de: [geboren werden], it: [nascere], fr: [naître] }
     sentence: Nossa feglia ei naschida ier a Glion.
@@ -73,7 +73,7 @@ words:
       participle: [carschiu, carschius, carschida, carschi, carschidas]
       imperative: [crescha, carschi]
       gerund: carschend
-    meanings: { en: [to grow], de: [wachsen], it: [crescere], fr: [grandir, pousser] }
+    meanings: { en: [to grow, to increase], de: [wachsen, zunehmen], it: [crescere], fr: [grandir, pousser, augmenter] }
     sentence: Tes affons creschan, els ein gia aschi gronds!
     sentenceForm: creschan
     sentenceMeanings:
@@ -268,6 +268,12 @@ words:
           de: zu Besuch sein
           it: essere in visita
           fr: être en visite
+      - rm: haver viseta
+        meanings:
+          en: to have visitors
+          de: Besuch haben
+          it: avere visite
+          fr: avoir de la visite
   - id: persul
     headword: persul
     pos: adjective

@@ -18,6 +18,11 @@ words:
       de: Unsere Wohnung hat drei Schlafzimmer und eine grosse Küche.
       it: Il nostro appartamento ha tre camere e una grande cucina.
       fr: Notre appartement a trois chambres et une grande cuisine.
+    irregularNote:
+      en: "The h is silent, yet the article is usually written in full: *la habitaziun*."
+      de: "Das h ist stumm, doch der Artikel wird meist ausgeschrieben: *la habitaziun*."
+      it: "La h è muta, ma di solito l'articolo si scrive per intero: *la habitaziun*."
+      fr: "Le h est muet, mais l'article s'écrit d'ordinaire en entier : *la habitaziun*."
   - id: habitar
     headword: habitar
     pos: verb
@@ -32,11 +37,7 @@ words:
       imperative: [habitescha, habitei]
       gerund: habitond
     meanings: { en: [to live, to reside], de: [wohnen], it: [abitare], fr: [habiter] }
-    hint:
-      en: the longer verb, only of where one's home is
-      de: das längere Verb, nur vom Wohnort
-      it: il verbo più lungo, solo per il luogo in cui si ha casa
-      fr: le verbe plus long, uniquement pour le lieu où l'on réside
+    synonyms: [star]
     sentence: Nus habitein en ina casa veglia a Sumvitg.
     sentenceForm: habitein
     sentenceMeanings:
@@ -113,7 +114,7 @@ words:
     pos: noun
     gender: f
     plural: tualettas
-    pronunciation: twaˈlɛtə
+    pronunciation: twəˈlɛtə
     meanings: { en: [toilet], de: [Toilette, WC], it: [gabinetto, toilette], fr: [toilettes] }
     sentence: Perstgisei, nua ei la tualetta, per plascher?
     sentenceMeanings:
@@ -200,11 +201,6 @@ words:
     plural: eschs
     pronunciation: eʃ
     meanings: { en: [door], de: [Tür], it: [porta], fr: [porte] }
-    hint:
-      en: the everyday word, for a room or a house
-      de: das Alltagswort, bei Zimmer oder Haus
-      it: la parola comune, per una stanza o una casa
-      fr: le mot courant, pour une pièce ou une maison
     sentence: Tgi stat aschi tard avon igl esch?
     sentenceMeanings:
       en: Who is at the door so late?

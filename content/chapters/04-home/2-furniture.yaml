@@ -208,7 +208,7 @@ words:
   - id: metter
     headword: metter
     pos: verb
-    pronunciation: ˈmetər
+    pronunciation: ˈmɛtər
     auxiliary: haver
     forms:
       present: [mettel, mettas, metta, mettein, metteis, mettan]
@@ -278,6 +278,11 @@ words:
         sul: [sur, il]
         suls: [sur, ils]
     meanings: { en: [over, above], de: [über, oberhalb], it: [sopra], fr: [au-dessus de] }
+    hint:
+      en: higher than something
+      de: höher als etwas
+      it: più in alto di qualcosa
+      fr: plus haut que quelque chose
     sentence: Nus mettein il maletg sur il canapé.
     sentenceMeanings:
       en: We are putting the picture above the sofa.

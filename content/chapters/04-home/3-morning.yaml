@@ -46,7 +46,7 @@ words:
       participle: [levau, levaus, levada, levai, levadas]
       imperative: [leva, levei]
       gerund: levond
-    meanings: { en: [to get up], de: [aufstehen], it: [alzarsi], fr: [se lever] }
+    meanings: { en: [to get up, to rise], de: [aufstehen, aufgehen], it: [alzarsi, sorgere], fr: [se lever] }
     sentence: Mintga di level jeu allas sis.
     sentenceForm: level
     sentenceMeanings:
@@ -177,6 +177,12 @@ words:
           de: es eilig haben
           it: avere fretta
           fr: être pressé
+      - rm: far prescha
+        meanings:
+          en: to hurry up
+          de: sich beeilen
+          it: sbrigarsi
+          fr: se dépêcher
   - id: promt
     headword: promt
     pos: adjective
@@ -240,7 +246,7 @@ words:
     headword: gest
     pos: adverb
     pronunciation: dʑeʃt
-    meanings: { en: [just, just now], de: [gerade, soeben], it: [proprio, appena], fr: [juste, à l'instant] }
+    meanings: { en: [just, just now, directly], de: [gerade, soeben, direkt], it: [proprio, appena], fr: [à l'instant, juste] }
     sentence: Buc aschi dad ault, il pop ei gest sedurmentaus!
     sentenceMeanings:
       en: Not so loud, the baby has just fallen asleep!
@@ -341,9 +347,10 @@ words:
       imperfect: [durmevel, durmevas, durmeva, durmevan, durmevas, durmevan]
       conditional: [durmess, durmesses, durmess, durmessen, durmesses, durmessen]
       subjunctive: [dormi, dormies, dormi, durmîen, durmîes, dormien]
-      participle: [durmiu, durmius, durmida, durmi, durmidas]
+      participle: [durmiu, null, null, null, null]
       imperative: [dorma, durmi]
       gerund: durmend
+      variant: [diermel, dierma, dierman]
     meanings: { en: [to sleep], de: [schlafen], it: [dormire], fr: [dormir] }
     sentence: Jeu dormel mintga notg otg uras.
     sentenceForm: dormel

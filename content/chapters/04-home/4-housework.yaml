@@ -152,6 +152,11 @@ words:
       femininePlural: schubras
       predicative: schubers
     meanings: { en: [clean], de: [sauber], it: [pulito], fr: [propre] }
+    hint:
+      en: after washing
+      de: nach dem Waschen
+      it: dopo il lavaggio
+      fr: après le lavage
     sentence: Suenter il bogn ein ils affons puspei schubers.
     sentenceForm: schubers
     sentenceMeanings:
@@ -353,11 +358,6 @@ words:
       masculinePlural: negins
       femininePlural: neginas
     meanings: { en: [nobody, no, none], de: [niemand, kein], it: [nessuno], fr: [personne, aucun] }
-    hint:
-      en: not a single one
-      de: nicht ein Einziger
-      it: neanche uno
-      fr: pas un seul
     sentence: Tuts beiban caffè, mo negin vul lavar giu.
     sentenceMeanings:
       en: Everyone drinks coffee, but nobody wants to wash up.
@@ -368,7 +368,7 @@ words:
     headword: ord
     pos: preposition
     pronunciation: ɔrt
-    meanings: { en: [out of], de: [aus], it: [fuori da, da], fr: [hors de, de] }
+    meanings: { en: [out of, from], de: [aus], it: [fuori da, da], fr: [hors de, de] }
     hint:
       en: from the inside of something
       de: aus dem Innern von etwas

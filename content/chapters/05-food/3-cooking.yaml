@@ -122,7 +122,7 @@ words:
       participle: [mischedau, mischedaus, mischedada, mischedai, mischedadas]
       imperative: [mischeida, mischedei]
       gerund: mischedond
-    meanings: { en: [to mix], de: [mischen], it: [mescolare], fr: [mélanger] }
+    meanings: { en: [to mix, to stir], de: [mischen, rühren], it: [mescolare], fr: [mélanger, remuer] }
     sentence: Ussa mischeidel jeu la frina culs ovs.
     sentenceForm: mischeidel
     sentenceMeanings:
@@ -293,6 +293,11 @@ words:
     pos: adverb
     pronunciation: əˈvundə
     meanings: { en: [enough], de: [genug], it: [abbastanza], fr: [assez] }
+    hint:
+      en: as much as is needed
+      de: so viel wie nötig
+      it: quanto basta
+      fr: autant qu'il en faut
     sentence: Havein nus avunda paun per sis persunas?
     sentenceMeanings:
       en: Do we have enough bread for six people?

@@ -253,7 +253,7 @@ words:
       participle: [gustau, gustaus, gustada, gustai, gustadas]
       imperative: [gusta, gustei]
       gerund: gustond
-    meanings: { en: [to taste good, to taste], de: [schmecken, kosten], it: [avere un buon sapore, gustare], fr: [avoir bon goût, goûter] }
+    meanings: { en: [to taste good, to taste], de: [schmecken, verkosten], it: [avere un buon sapore, gustare], fr: [avoir bon goût, goûter] }
     sentence: Tia suppa da legums gusta fetg bein.
     sentenceForm: gusta
     sentenceMeanings:

@@ -71,6 +71,11 @@ words:
     plural: cartas
     pronunciation: ˈkartə
     meanings: { en: [card, map], de: [Karte, Landkarte], it: [carta, cartina], fr: [carte] }
+    hint:
+      en: "for paying, playing or finding your way"
+      de: "zum Bezahlen, Spielen oder Wandern"
+      it: "per pagare, giocare o orientarsi"
+      fr: "pour payer, jouer ou s'orienter"
     sentence: En nossa ustria saveis Vus era pagar culla carta.
     sentenceMeanings:
       en: In our restaurant you can also pay by card.
@@ -203,7 +208,7 @@ words:
     pos: noun
     gender: f
     plural: gervosas
-    pronunciation: dʑərˈvɔsə
+    pronunciation: dʑərˈvɔzə
     meanings: { en: [beer], de: [Bier], it: [birra], fr: [bière] }
     sentence: Suenter la lavur beiba Toni ina gervosa freida.
     sentenceMeanings:

@@ -106,6 +106,11 @@ words:
       gerund: schond
       variant: [laias, laian]
     meanings: { en: [to let, to leave], de: [lassen], it: [lasciare], fr: [laisser] }
+    hint:
+      en: "to allow something, or to let it be"
+      de: etwas zulassen oder nicht verändern
+      it: "permettere, o non toccare"
+      fr: "permettre, ou ne pas toucher"
     sentence: La dumengia lai la mumma durmir ils affons.
     sentenceForm: lai
     sentenceMeanings:
@@ -190,6 +195,13 @@ words:
       de: 'Der Stamm ändert sich, wenn er betont ist: *jeu spetgel*, aber *nus spitgein*.'
       it: 'La radice cambia quando è accentata: *jeu spetgel*, ma *nus spitgein*.'
       fr: 'Le radical change quand il est accentué : *jeu spetgel*, mais *nus spitgein*.'
+    phrases:
+      - rm: spitgar sin enzatgi
+        meanings:
+          en: to wait for someone
+          de: auf jemanden warten
+          it: aspettare qualcuno
+          fr: attendre quelqu'un
   - id: restar
     headword: restar
     pos: verb
@@ -230,11 +242,6 @@ words:
       imperative: [daventa, daventei]
       gerund: daventond
     meanings: { en: [to become], de: [werden], it: [diventare], fr: [devenir] }
-    hint:
-      en: not the verb that also means ‘to come’
-      de: nicht das Verb, das auch «kommen» heisst
-      it: non il verbo che significa anche «venire»
-      fr: pas le verbe qui signifie aussi « venir »
     sentence: Mia feglia fa bugen paun e vul daventar pasternera.
     sentenceMeanings:
       en: My daughter likes baking bread and wants to become a baker.

@@ -94,6 +94,11 @@ words:
       imperative: [auda, udi]
       gerund: udend
     meanings: { en: [to hear], de: [hören], it: [sentire, udire], fr: [entendre] }
+    hint:
+      en: with your ears
+      de: mit den Ohren
+      it: con le orecchie
+      fr: avec les oreilles
     sentence: Il tat auda mo quei ch'el vul.
     sentenceForm: auda
     sentenceMeanings:
@@ -277,7 +282,7 @@ words:
   - id: empermetter
     headword: empermetter
     pos: verb
-    pronunciation: əmpərˈmetər
+    pronunciation: əmpərˈmɛtər
     auxiliary: haver
     forms:
       present: [empermettel, empermettas, empermetta, empermettein, empermetteis, empermettan]

@@ -63,6 +63,13 @@ words:
       de: 'Der Stamm ändert sich, wenn er betont ist: *jeu patratgel*, aber *nus patertgein*.'
       it: 'La radice cambia quando è accentata: *jeu patratgel*, ma *nus patertgein*.'
       fr: 'Le radical change quand il est accentué : *jeu patratgel*, mais *nus patertgein*.'
+    phrases:
+      - rm: patertgar vid
+        meanings:
+          en: to think of
+          de: denken an
+          it: pensare a
+          fr: penser à
   - id: tertgar
     headword: tertgar
     pos: verb
@@ -82,6 +89,7 @@ words:
       de: etwas annehmen
       it: supporre che sia così
       fr: présumer qu'il en est ainsi
+    synonyms: [patertgar]
     sentence: Tgei tratgas ti, vegn Reto aunc oz?
     sentenceForm: tratgas
     sentenceMeanings:
@@ -271,11 +279,6 @@ words:
     plural: raschuns
     pronunciation: rəˈʒun
     meanings: { en: [reason], de: [Grund, Vernunft], it: [ragione], fr: [raison] }
-    hint:
-      en: also used for being right
-      de: auch in «recht haben»
-      it: ce l'ha chi non ha torto
-      fr: aussi le contraire de « tort »
     sentence: In pop grescha mai senza raschun.
     sentenceMeanings:
       en: A baby never screams without a reason.
@@ -334,7 +337,7 @@ words:
   - id: sempel
     headword: sempel
     pos: adjective
-    pronunciation: ˈsempəl
+    pronunciation: ˈsɛmpəl
     forms:
       feminine: sempla
       masculinePlural: sempels
@@ -370,7 +373,7 @@ words:
     headword: endretg
     pos: adverb
     pronunciation: ənˈdretɕ
-    meanings: { en: [right, correctly], de: [richtig, recht], it: [giusto, correttamente], fr: [juste, correctement] }
+    meanings: { en: [right, correctly], de: [richtig, recht], it: [giusto, correttamente], fr: [correctement, juste] }
     sentence: Capeschel jeu endretg, ti vegns pér damaun?
     sentenceMeanings:
       en: Do I understand correctly, you aren't coming until tomorrow?

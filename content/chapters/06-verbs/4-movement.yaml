@@ -111,7 +111,7 @@ words:
       participle: [menau, menaus, menada, menai, menadas]
       imperative: [meina, menei]
       gerund: menond
-    meanings: { en: [to lead, to guide], de: [führen, leiten], it: [condurre, guidare], fr: [mener, conduire] }
+    meanings: { en: [to lead, to guide, to transport], de: [führen, leiten], it: [condurre, guidare, dirigere], fr: [mener, conduire, diriger] }
     sentence: Quella scala meina giu en tschaler.
     sentenceForm: meina
     sentenceMeanings:
@@ -139,6 +139,11 @@ words:
       gerund: targend
       variant: [trai, train]
     meanings: { en: [to pull], de: [ziehen], it: [tirare], fr: [tirer] }
+    hint:
+      en: towards yourself
+      de: zu sich her
+      it: verso di sé
+      fr: vers soi
     sentence: Per arver igl esch stos ti trer, buca stuschar.
     sentenceMeanings:
       en: To open the door you have to pull, not push.
@@ -387,7 +392,7 @@ words:
     headword: naven
     pos: adverb
     pronunciation: nəˈven
-    meanings: { en: [away], de: [weg, fort], it: [via, lontano], fr: [au loin, parti] }
+    meanings: { en: [away, gone], de: [weg, fort], it: [via, lontano], fr: [au loin, parti] }
     sentence: Va buca naven, resta aunc in mument!
     sentenceMeanings:
       en: Don't go away, stay a moment longer!

@@ -68,6 +68,11 @@ words:
       imperative: [cala, calei]
       gerund: calond
     meanings: { en: [to stop, to cease], de: [aufhören], it: [smettere], fr: [arrêter, cesser] }
+    hint:
+      en: doing something
+      de: mit einer Tätigkeit
+      it: di fare qualcosa
+      fr: de faire quelque chose
     sentence: Cala da grir, il pop dorma!
     sentenceForm: cala
     sentenceMeanings:
@@ -110,7 +115,7 @@ words:
       conditional: [survegness, survegnesses, survegness, survegnessen, survegnesses, survegnessen]
       subjunctive: [survegni, survegnies, survegni, survegnîen, survegnîes, survegnien]
       participle: [survegniu, survegnius, survegnida, survegni, survegnidas]
-      imperative: [survegn, survegni]
+      imperative: [null, null]
       gerund: survegnend
     meanings: { en: [to get, to receive], de: [bekommen, erhalten], it: [ricevere, ottenere], fr: [recevoir, obtenir] }
     sentence: Mintga affon che gida survegn in toc tschugalata.
@@ -140,6 +145,11 @@ words:
       gerund: perdend
       variant: [perder, perdein]
     meanings: { en: [to lose], de: [verlieren], it: [perdere], fr: [perdre] }
+    hint:
+      en: your keys or a game
+      de: die Schlüssel oder ein Spiel
+      it: "le chiavi o una partita, non il treno"
+      fr: ses clés ou un match
     sentence: Miu um piarda mintga jamna sias clavs.
     sentenceForm: piarda
     sentenceMeanings:
@@ -165,8 +175,8 @@ words:
       imperfect: [muncavel, muncavas, muncava, muncavan, muncavas, muncavan]
       conditional: [muncass, muncasses, muncass, muncassen, muncasses, muncassen]
       subjunctive: [maunchi, maunchies, maunchi, muncheien, muncheies, maunchien]
-      participle: [muncau, muncaus, muncada, muncai, muncadas]
-      imperative: [maunca, munchei]
+      participle: [muncau, null, null, null, null]
+      imperative: [null, null]
       gerund: muncond
     meanings: { en: [to be missing, to lack], de: [fehlen], it: [mancare], fr: [manquer] }
     sentence: Sin meisa maunca aunc in tschadun.
@@ -187,12 +197,12 @@ words:
     pronunciation: sukˈtsedər
     auxiliary: esser
     forms:
-      present: [succedel, succedas, succeda, succedin, succedis, succedan]
-      imperfect: [succedevel, succedevas, succedeva, succedevan, succedevas, succedevan]
-      conditional: [succedess, succedesses, succedess, succedessen, succedesses, succedessen]
-      subjunctive: [succedi, succedies, succedi, succedîen, succedîes, succedien]
+      present: [null, null, succeda, null, null, succedan]
+      imperfect: [null, null, succedeva, null, null, succedevan]
+      conditional: [null, null, succedess, null, null, succedessen]
+      subjunctive: [null, null, succedi, null, null, succedien]
       participle: [succediu, succedius, succedida, succedi, succedidas]
-      imperative: [succeda, succedi]
+      imperative: [null, null]
       gerund: succedend
     meanings: { en: [to happen], de: [geschehen, passieren], it: [succedere, accadere], fr: [se passer, arriver] }
     synonyms: [schabegiar]
@@ -213,8 +223,8 @@ words:
       imperfect: [cuzzavel, cuzzavas, cuzzava, cuzzavan, cuzzavas, cuzzavan]
       conditional: [cuzzass, cuzzasses, cuzzass, cuzzassen, cuzzasses, cuzzassen]
       subjunctive: [cuozi, cuozies, cuozi, cuzzeien, cuzzeies, cuozien]
-      participle: [cuzzau, cuzzaus, cuzzada, cuzzai, cuzzadas]
-      imperative: [cuoza, cuzzei]
+      participle: [cuzzau, null, null, null, null]
+      imperative: [null, null]
       gerund: cuzzond
     meanings: { en: [to last], de: [dauern], it: [durare], fr: [durer] }
     sentence: Tier l'onda cuoza il gentar treis uras.
@@ -321,11 +331,6 @@ words:
       imperative: [prepara, preparei]
       gerund: preparond
     meanings: { en: [to prepare], de: [vorbereiten, zubereiten], it: [preparare], fr: [préparer] }
-    hint:
-      en: never in the sense of mending
-      de: nie im Sinn von flicken
-      it: mai nel senso di aggiustare
-      fr: jamais au sens de réparer
     sentence: Il bab prepara gia la marenda per damaun.
     sentenceForm: prepara
     sentenceMeanings:
@@ -366,7 +371,7 @@ words:
     headword: gleiti
     pos: adverb
     pronunciation: ˈɡlɛjti
-    meanings: { en: [soon], de: [bald], it: [presto, tra poco], fr: [bientôt] }
+    meanings: { en: [soon], de: [bald], it: [tra poco, presto], fr: [bientôt] }
     sentence: Igl ei gleiti mesanotg, nus stuein ir.
     sentenceMeanings:
       en: It will soon be midnight, we have to go.
@@ -412,6 +417,12 @@ words:
     phrases:
       - rm: mintga gada
         meanings: { en: every time, de: jedes Mal, it: ogni volta, fr: chaque fois }
+      - rm: duas gadas per di
+        meanings:
+          en: twice a day
+          de: zweimal am Tag
+          it: due volte al giorno
+          fr: deux fois par jour
 note:
   kind: grammar
   titles:

@@ -312,6 +312,12 @@ words:
           de: heute Abend
           it: stasera
           fr: ce soir
+      - rm: questa notg
+        meanings:
+          en: "tonight, last night"
+          de: heute Nacht
+          it: stanotte
+          fr: cette nuit
   - id: tschel
     headword: tschel
     pos: determiner

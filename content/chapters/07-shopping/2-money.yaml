@@ -194,8 +194,8 @@ words:
       imperfect: [valevel, valevas, valeva, valevan, valevas, valevan]
       conditional: [valess, valesses, valess, valessen, valesses, valessen]
       subjunctive: [vali, valies, vali, valeien, valeies, valien]
-      participle: [valiu, valius, valida, vali, validas]
-      imperative: [vala, null]
+      participle: [valiu, null, null, null, null]
+      imperative: [null, null]
       gerund: valend
     meanings: { en: [to be worth, to be valid], de: [wert sein, gelten], it: [valere, essere valido], fr: [valoir, être valable] }
     sentence: Quella scaffa veglia vala segir melli francs.
@@ -279,10 +279,10 @@ words:
     pronunciation: məzəˈdat
     meanings: { en: [half], de: [Hälfte], it: [metà], fr: [moitié] }
     hint:
-      en: "the noun: one of two equal parts"
-      de: "das Nomen: einer von zwei gleichen Teilen"
-      it: "il nome: una di due parti uguali"
-      fr: "le nom : l'une de deux parts égales"
+      en: one of two equal parts
+      de: einer von zwei gleichen Teilen
+      it: una di due parti uguali
+      fr: l'une de deux parts égales
     sentence: Ti pagas ina mesadad ed jeu l'autra.
     sentenceMeanings:
       en: You pay one half and I'll pay the other.
@@ -324,7 +324,7 @@ words:
       participle: [tunschiu, tunschius, tunschida, tunschi, tunschidas]
       imperative: [tonscha, tunschei]
       gerund: tunschend
-    meanings: { en: [to be enough, to hand], de: [reichen, genügen], it: [bastare, porgere], fr: [suffire, tendre] }
+    meanings: { en: [to be enough, to hand, to reach], de: [reichen, genügen], it: [bastare, porgere, arrivare a], fr: [suffire, tendre, arriver à] }
     sentence: Ils daners ston tonscher tochen la fin dil meins.
     sentenceMeanings:
       en: The money has to be enough until the end of the month.

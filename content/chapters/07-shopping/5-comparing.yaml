@@ -165,7 +165,7 @@ words:
       femininePlural: grevas
       predicative: grevs
       adverb: grevamein
-    meanings: { en: [heavy, difficult], de: [schwer, schwierig], it: [pesante, difficile], fr: [lourd, difficile] }
+    meanings: { en: [heavy, difficult, severe], de: [schwer, schwierig], it: [pesante, difficile, grave], fr: [lourd, difficile, grave] }
     sentence: Quei sac ei memia grevs, sas ti gidar mei?
     sentenceForm: grevs
     sentenceMeanings:

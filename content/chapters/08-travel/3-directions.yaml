@@ -128,11 +128,6 @@ words:
     pos: adverb
     pronunciation: dəˈtiər
     meanings: { en: [near, close], de: [nahe], it: [vicino], fr: [près, proche] }
-    hint:
-      en: not far away
-      de: nicht weit weg
-      it: non lontano
-      fr: pas loin
     sentence: La staziun ei datier, mo duas minutas naven da cheu.
     sentenceMeanings:
       en: The station is close, only two minutes from here.
@@ -173,11 +168,6 @@ words:
     pos: preposition
     pronunciation: viərs
     meanings: { en: [towards], de: [in Richtung, gegen], it: [verso], fr: [vers] }
-    hint:
-      en: not the word that mainly means “against”
-      de: auf ein Ziel zu, nicht von einem Gegner
-      it: non la parola che significa soprattutto «contro»
-      fr: pas le mot qui signifie surtout « contre »
     sentence: Suandei quella via viers il Rein!
     sentenceMeanings:
       en: Follow this road towards the Rhine!
@@ -206,7 +196,7 @@ words:
       conditional: [sesanflass, sesanflasses, sesanflass, sesanflassen, sesanflasses, sesanflassen]
       subjunctive: [sesanfli, sesanflies, sesanfli, sesanfleien, sesanfleies, sesanflien]
       participle: [sesanflau, sesanflaus, sesanflada, sesanflai, sesanfladas]
-      imperative: [sesanfla, sesanflei]
+      imperative: [null, null]
       gerund: sesanflond
     meanings: { en: [to be located], de: [sich befinden], it: [trovarsi], fr: [se trouver] }
     sentence: Perstgisei, nua sesanfla la proxima ustria?

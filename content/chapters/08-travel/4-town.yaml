@@ -30,7 +30,7 @@ words:
     pos: noun
     gender: m
     plural: loghens
-    pronunciation: liwk
+    pronunciation: ljuk
     meanings: { en: [place, locality], de: [Ort, Ortschaft], it: [luogo, località], fr: [lieu, endroit] }
     hint:
       en: a spot on the map, not a seat or room

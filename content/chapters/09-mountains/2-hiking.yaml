@@ -300,6 +300,11 @@ words:
     plural: finamiras
     pronunciation: finəˈmirə
     meanings: { en: [goal, aim], de: [Ziel], it: [obiettivo, meta], fr: [objectif, but] }
+    hint:
+      en: what you want to achieve
+      de: was man erreichen will
+      it: ciò che si vuole raggiungere
+      fr: ce que l'on veut atteindre
     sentence: Mia finamira per uonn ei dad ir sil Badus.
     sentenceMeanings:
       en: My goal for this year is to go up the Badus.
@@ -316,7 +321,7 @@ words:
       imperfect: [pernottavel, pernottavas, pernottava, pernottavan, pernottavas, pernottavan]
       conditional: [pernottass, pernottasses, pernottass, pernottassen, pernottasses, pernottassen]
       subjunctive: [pernotteschi, pernotteschies, pernotteschi, pernotteien, pernotteies, pernotteschien]
-      participle: [pernottau, pernottaus, pernottada, pernottai, pernottadas]
+      participle: [pernottau, null, null, null, null]
       imperative: [pernottescha, pernottei]
       gerund: pernottond
     meanings: { en: [to stay overnight], de: [übernachten], it: [pernottare], fr: [passer la nuit] }

@@ -283,7 +283,7 @@ words:
       imperfect: [tarlischavel, tarlischavas, tarlischava, tarlischavan, tarlischavas, tarlischavan]
       conditional: [tarlischass, tarlischasses, tarlischass, tarlischassen, tarlischasses, tarlischassen]
       subjunctive: [tarlischi, tarlischies, tarlischi, tarlischeien, tarlischeies, tarlischien]
-      participle: [tarlischau, tarlischaus, tarlischada, tarlischai, tarlischadas]
+      participle: [tarlischau, null, null, null, null]
       imperative: [tarlischa, tarlischei]
       gerund: tarlischond
     meanings: { en: [to shine, to glisten], de: [glänzen, leuchten], it: [brillare, luccicare], fr: [briller, scintiller] }

@@ -12,6 +12,11 @@ words:
     plural: primaveras
     pronunciation: priməˈverə
     meanings: { en: [spring], de: [Frühling], it: [primavera], fr: [printemps] }
+    hint:
+      en: the season
+      de: die Jahreszeit
+      it: la stagione
+      fr: la saison
     sentence: La primavera vegnan ils dis puspei pli liungs.
     sentenceMeanings:
       en: In spring the days get longer again.

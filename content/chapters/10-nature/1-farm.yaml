@@ -246,7 +246,7 @@ words:
     pos: noun
     gender: m
     plural: nuegls
-    pronunciation: nwɛʎ
+    pronunciation: nweʎ
     meanings: { en: [cowshed, stable], de: [Stall], it: [stalla], fr: [étable] }
     sentence: Igl unviern stattan las vaccas en nuegl.
     sentenceMeanings:

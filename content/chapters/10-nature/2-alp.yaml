@@ -218,7 +218,7 @@ words:
       participle: [pertgirau, pertgiraus, pertgirada, pertgirai, pertgiradas]
       imperative: [pertgira, pertgirei]
       gerund: pertgirond
-    meanings: { en: [to look after, to herd], de: [hüten, behüten], it: [custodire, sorvegliare], fr: [garder, surveiller] }
+    meanings: { en: [to look after, to herd, to guard], de: [hüten, behüten, bewachen], it: [custodire, sorvegliare], fr: [garder, surveiller] }
     sentence: Sco buob ha miu tat pertgirau las cauras dil vitg.
     sentenceForm: pertgirau
     sentenceMeanings:

@@ -269,7 +269,7 @@ words:
       participle: [raccoltau, raccoltaus, raccoltada, raccoltai, raccoltadas]
       imperative: [raccolta, raccoltei]
       gerund: raccoltond
-    meanings: { en: [to harvest], de: [ernten], it: [raccogliere, fare il raccolto], fr: [récolter] }
+    meanings: { en: [to harvest], de: [ernten], it: [fare il raccolto, raccogliere], fr: [récolter] }
     sentence: Igl october havein nus raccoltau la meila.
     sentenceForm: raccoltau
     sentenceMeanings:

@@ -231,7 +231,7 @@ words:
     pos: noun
     gender: f
     plural: ruosnas
-    pronunciation: ˈruəʒnə
+    pronunciation: ˈruəʃnə
     meanings: { en: [hole], de: [Loch], it: [buco], fr: [trou] }
     sentence: La miur ei fugida tras ina ruosna ella preit.
     sentenceMeanings:

@@ -219,10 +219,10 @@ words:
     pronunciation: suˈrir
     auxiliary: haver
     forms:
-      present: [surriel, surris, surri, surriein, surrieis, surrian]
+      present: [surriel, surrias, surri, surriein, surrieis, surrian]
       imperfect: [surrievel, surrievas, surrieva, surrievan, surrievas, surrievan]
       conditional: [surriess, surriesses, surriess, surriessen, surriesses, surriessen]
-      subjunctive: [null, null, null, surrieien, surrieies, null]
+      subjunctive: [surrigi, surrigies, surrigi, surrieien, surrieies, surrigien]
       participle: [surris, null, null, null, null]
       imperative: [surri, surriei]
       gerund: surriend
@@ -235,10 +235,12 @@ words:
       it: Il bebè mi vede e sorride.
       fr: Le bébé me voit et sourit.
     irregularNote:
-      en: "Irregular: *jeu surriel*, *ti surris*, *el surri*. The participle is *surris*."
-      de: "Unregelmässig: *jeu surriel*, *ti surris*, *el surri*. Das Partizip lautet *surris*."
-      it: "Irregolare: *jeu surriel*, *ti surris*, *el surri*. Il participio è *surris*."
-      fr: "Irrégulier : *jeu surriel*, *ti surris*, *el surri*. Le participe est *surris*."
+      en: "Irregular: *jeu surriel*, *ti surrias*, *el surri*. The participle is *surris*."
+      de: "Unregelmässig: *jeu surriel*, *ti surrias*, *el surri*. Das Partizip lautet *surris*."
+      it: "Irregolare: *jeu surriel*, *ti surrias*, *el surri*. Il participio è *surris*."
+      fr: "Irrégulier : *jeu surriel*, *ti surrias*, *el surri*. Le participe est *surris*."
+    evidence:
+      forms: "Hunspell lists surrias, surrigi, surrigies and surrigien, which match rias, rigi, rigies and rigien of rir."
   - id: flad
     headword: flad
     pos: noun

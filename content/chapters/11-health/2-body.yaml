@@ -311,7 +311,7 @@ words:
       participle: [tuccau, tuccaus, tuccada, tuccai, tuccadas]
       imperative: [tucca, tuchei]
       gerund: tuccond
-    meanings: { en: [to touch, to affect], de: [berühren, treffen], it: [toccare, colpire], fr: [toucher, atteindre] }
+    meanings: { en: [to touch, to hit, to ring], de: [berühren, treffen, läuten], it: [toccare, colpire, suonare], fr: [toucher, frapper, sonner] }
     sentence: Tucca buca la pegna, ella ei fetg caulda!
     sentenceForm: tucca
     sentenceMeanings:

@@ -108,7 +108,7 @@ words:
       imperfect: [tuschevel, tuschevas, tuscheva, tuschevan, tuschevas, tuschevan]
       conditional: [tuschess, tuschesses, tuschess, tuschessen, tuschesses, tuschessen]
       subjunctive: [tuoschi, tuoschies, tuoschi, tuschîen, tuschîes, tuoschien]
-      participle: [tuschiu, tuschius, tuschida, tuschi, tuschidas]
+      participle: [tuschiu, null, null, null, null]
       imperative: [tuoscha, tuschi]
       gerund: tuschend
     meanings: { en: [to cough], de: [husten], it: [tossire], fr: [tousser] }
@@ -295,7 +295,7 @@ words:
       imperfect: [tremblavel, tremblavas, tremblava, tremblavan, tremblavas, tremblavan]
       conditional: [tremblass, tremblasses, tremblass, tremblassen, tremblasses, tremblassen]
       subjunctive: [trembli, tremblies, trembli, trembleien, trembleies, tremblien]
-      participle: [tremblau, tremblaus, tremblada, tremblai, trembladas]
+      participle: [tremblau, null, null, null, null]
       imperative: [trembla, tremblei]
       gerund: tremblond
     meanings: { en: [to tremble, to shiver], de: [zittern], it: [tremare], fr: [trembler] }

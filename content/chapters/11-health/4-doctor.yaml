@@ -179,6 +179,11 @@ words:
       imperative: [tgira, tgirei]
       gerund: tgirond
     meanings: { en: [to care for, to nurse], de: [pflegen], it: [curare, assistere], fr: [soigner, prendre soin de] }
+    hint:
+      en: someone ill or old
+      de: kranke oder alte Menschen
+      it: chi è malato o anziano
+      fr: une personne malade ou âgée
     sentence: Siu bab ei malsauns, e Rita tgira el a casa.
     sentenceForm: tgira
     sentenceMeanings:

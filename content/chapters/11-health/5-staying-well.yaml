@@ -320,12 +320,12 @@ words:
     pronunciation: ʃəbəˈdʑar
     auxiliary: esser
     forms:
-      present: [schabegel, schabegias, schabegia, schabegein, schabegeis, schabegian]
-      imperfect: [schabegiavel, schabegiavas, schabegiava, schabegiavan, schabegiavas, schabegiavan]
-      conditional: [schabegiass, schabegiasses, schabegiass, schabegiassen, schabegiasses, schabegiassen]
-      subjunctive: [schabegi, schabegies, schabegi, schabegeien, schabegeies, schabegien]
+      present: [null, null, schabegia, null, null, schabegian]
+      imperfect: [null, null, schabegiava, null, null, schabegiavan]
+      conditional: [null, null, schabegiass, null, null, schabegiassen]
+      subjunctive: [null, null, schabegi, null, null, schabegien]
       participle: [schabegiau, schabegiaus, schabegiada, schabegiai, schabegiadas]
-      imperative: [schabegia, schabegei]
+      imperative: [null, null]
       gerund: schabegiond
     meanings: { en: [to happen], de: [geschehen, passieren], it: [accadere, succedere], fr: [se passer, se produire] }
     synonyms: [succeder]

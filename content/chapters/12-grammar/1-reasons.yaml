@@ -59,11 +59,6 @@ words:
     pos: conjunction
     pronunciation: ʃəˈbɛjn
     meanings: { en: [whether], de: [ob], it: [se], fr: [si] }
-    hint:
-      en: the longer word, for indirect questions
-      de: das längere Wort, für indirekte Fragen
-      it: la parola più lunga, per le domande indirette
-      fr: le mot le plus long, pour les questions indirectes
     sentence: Sas ti schebein il pass ei aviarts ni buc?
     sentenceMeanings:
       en: Do you know whether the pass is open or not?
@@ -123,10 +118,10 @@ words:
     pronunciation: ˈpiə
     meanings: { en: [so, therefore], de: [also, folglich], it: [quindi, dunque], fr: [donc] }
     hint:
-      en: the short word that draws a conclusion
-      de: das kurze Wort für eine Folgerung
-      it: la parola breve che trae una conclusione
-      fr: le mot court qui tire une conclusion
+      en: "draws a conclusion, and never means “since”"
+      de: zieht eine Folgerung und heisst nie «da»
+      it: trae una conclusione e non significa mai «siccome»
+      fr: tire une conclusion et ne signifie jamais « puisque »
     sentence: Il davos bus ei naven, pia mein nus a pei.
     sentenceMeanings:
       en: The last bus has gone, so we're going on foot.
@@ -210,11 +205,6 @@ words:
     pos: conjunction
     pronunciation: fərˈtɔn
     meanings: { en: [while, whereas], de: [während, wohingegen], it: [mentre], fr: [tandis que, pendant que] }
-    hint:
-      en: joins two clauses
-      de: verbindet zwei Sätze
-      it: unisce due frasi
-      fr: relie deux propositions
     sentence: Jeu lavurel, ferton che ti schais sil canapé!
     sentenceMeanings:
       en: I'm working while you lie on the sofa!
@@ -241,11 +231,7 @@ words:
     plural: motivs
     pronunciation: mɔˈtif
     meanings: { en: [reason, motive], de: [Grund, Motiv], it: [motivo], fr: [motif, raison] }
-    hint:
-      en: only the cause, never being right
-      de: nur die Ursache, nie das Rechthaben
-      it: solo la causa, mai l'avere ragione
-      fr: seulement la cause, jamais le fait d'avoir raison
+    synonyms: [raschun]
     sentence: Negin enconuscha il motiv dil retard.
     sentenceMeanings:
       en: Nobody knows the reason for the delay.

@@ -139,7 +139,7 @@ words:
   - id: pusmaun
     headword: pusmaun
     pos: adverb
-    pronunciation: puʒˈmawn
+    pronunciation: puʃˈmawn
     meanings: { en: [the day after tomorrow], de: [übermorgen], it: [dopodomani], fr: [après-demain] }
     sentence: Damaun stoi jeu luvrar, mo pusmaun hai jeu temps.
     sentenceMeanings:

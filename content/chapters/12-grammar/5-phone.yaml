@@ -35,7 +35,7 @@ words:
       imperfect: [telefonavel, telefonavas, telefonava, telefonavan, telefonavas, telefonavan]
       conditional: [telefonass, telefonasses, telefonass, telefonassen, telefonasses, telefonassen]
       subjunctive: [telefoneschi, telefoneschies, telefoneschi, telefoneien, telefoneies, telefoneschien]
-      participle: [telefonau, telefonaus, telefonada, telefonai, telefonadas]
+      participle: [telefonau, null, null, null, null]
       imperative: [telefonescha, telefonei]
       gerund: telefonond
     meanings: { en: [to phone], de: [telefonieren, anrufen], it: [telefonare], fr: [téléphoner] }
@@ -108,7 +108,7 @@ words:
   - id: tarmetter
     headword: tarmetter
     pos: verb
-    pronunciation: tərˈmetər
+    pronunciation: tərˈmɛtər
     auxiliary: haver
     forms:
       present: [tarmettel, tarmettas, tarmetta, tarmettein, tarmetteis, tarmettan]
@@ -295,7 +295,8 @@ words:
       de: nennt oft das Mittel oder den Vermittler
       it: indica spesso il mezzo o l'intermediario
       fr: indique souvent le moyen ou la personne qui aide
-    sentence: Jeu hai anflau l'habitaziun entras in amitg.
+    synonyms: [tras]
+    sentence: Jeu hai anflau la habitaziun entras in amitg.
     sentenceMeanings:
       en: I found the flat through a friend.
       de: Ich habe die Wohnung durch einen Freund gefunden.

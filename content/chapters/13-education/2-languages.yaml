@@ -274,8 +274,8 @@ words:
       imperfect: [muntavel, muntavas, muntava, muntavan, muntavas, muntavan]
       conditional: [muntass, muntasses, muntass, muntassen, muntasses, muntassen]
       subjunctive: [munti, munties, munti, munteien, munteies, muntien]
-      participle: [muntau, muntaus, muntada, muntai, muntadas]
-      imperative: [munta, muntei]
+      participle: [muntau, null, null, null, null]
+      imperative: [null, null]
       gerund: muntond
     meanings: { en: [to mean, to amount to], de: [bedeuten, sich belaufen], it: [significare, ammontare], fr: [signifier, se monter] }
     hint:
@@ -295,7 +295,7 @@ words:
     pos: noun
     gender: m
     plural: exempels
-    pronunciation: əˈksempəl
+    pronunciation: əˈksɛmpəl
     meanings: { en: [example], de: [Beispiel], it: [esempio], fr: [exemple] }
     sentence: Cun in exempel capeschel jeu quei meglier.
     sentenceMeanings:

@@ -246,7 +246,7 @@ words:
       conditional: [reussess, reussesses, reussess, reussessen, reussesses, reussessen]
       subjunctive: [reusseschi, reusseschies, reusseschi, reussîen, reussîes, reusseschien]
       participle: [reussiu, reussius, reussida, reussi, reussidas]
-      imperative: [reussescha, reussi]
+      imperative: [null, null]
       gerund: reussend
     meanings: { en: [to succeed, to turn out well], de: [gelingen, geraten], it: [riuscire], fr: [réussir] }
     sentence: Finalmein eis ei reussiu a mi da sligiar il problem.

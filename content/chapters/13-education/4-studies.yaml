@@ -12,6 +12,11 @@ words:
     plural: scolaziuns
     pronunciation: ʃkɔləˈtsjun
     meanings: { en: [training, schooling], de: [Ausbildung, Schulbildung], it: [formazione, istruzione], fr: [formation, scolarité] }
+    hint:
+      en: "for a profession, not in sport"
+      de: für einen Beruf
+      it: per una professione
+      fr: pour un métier
     synonyms: [formaziun]
     sentence: La scolaziun da tgirunza cuoza treis onns.
     sentenceMeanings:
@@ -229,7 +234,7 @@ words:
       conditional: [interessass, interessasses, interessass, interessassen, interessasses, interessassen]
       subjunctive: [interesseschi, interesseschies, interesseschi, interesseien, interesseies, interesseschien]
       participle: [interessau, interessaus, interessada, interessai, interessadas]
-      imperative: [interessescha, interessei]
+      imperative: [null, null]
       gerund: interessond
     meanings: { en: [to interest], de: [interessieren], it: [interessare], fr: [intéresser] }
     sentence: La historia da nies vitg interessescha mei fetg.

@@ -232,9 +232,10 @@ words:
       imperfect: [funcziunavel, funcziunavas, funcziunava, funcziunavan, funcziunavas, funcziunavan]
       conditional: [funcziunass, funcziunasses, funcziunass, funcziunassen, funcziunasses, funcziunassen]
       subjunctive: [funcziuneschi, funcziuneschies, funcziuneschi, funcziuneien, funcziuneies, funcziuneschien]
-      participle: [funcziunau, funcziunaus, funcziunada, funcziunai, funcziunadas]
-      imperative: [funcziunescha, funcziunei]
+      participle: [funcziunau, null, null, null, null]
+      imperative: [null, null]
       gerund: funcziunond
+      variant: [funcziuna, funcziunan]
     meanings: { en: [to function, to work], de: [funktionieren], it: [funzionare], fr: [fonctionner] }
     sentence: La maschina da caffè funcziunescha puspei buc!
     sentenceForm: funcziunescha

@@ -167,7 +167,7 @@ words:
     pos: noun
     gender: m
     plural: survetschs
-    pronunciation: zurˈvetʃ
+    pronunciation: surˈvetʃ
     meanings: { en: [service, favour], de: [Dienst, Dienstleistung, Gefallen], it: [servizio, favore], fr: [service] }
     sentence: Quei survetsch ei gratuits per nos clients.
     sentenceMeanings:

@@ -63,7 +63,7 @@ words:
     pos: noun
     gender: f
     plural: sliusas
-    pronunciation: ˈʒliwzə
+    pronunciation: ˈʃliwzə
     meanings: { en: [sledge], de: [Schlitten], it: [slitta], fr: [luge, traîneau] }
     sentence: Il tat tila ils affons silla sliusa tras la neiv.
     sentenceMeanings:

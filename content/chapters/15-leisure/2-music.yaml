@@ -294,7 +294,7 @@ words:
     pos: noun
     gender: m
     plural: commembers
-    pronunciation: kɔˈmembər
+    pronunciation: kɔˈmɛmbər
     forms:
       feminine: commembra
       femininePlural: commembras

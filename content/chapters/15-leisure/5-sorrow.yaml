@@ -53,7 +53,7 @@ words:
       imperfect: [bargevel, bargevas, bargeva, bargevan, bargevas, bargevan]
       conditional: [bargess, bargesses, bargess, bargessen, bargesses, bargessen]
       subjunctive: [bragi, bragies, bragi, bargîen, bargîes, bragien]
-      participle: [bargiu, bargius, bargida, bargi, bargidas]
+      participle: [bargiu, null, null, null, null]
       imperative: [bragia, bargi]
       gerund: bargend
     meanings: { en: [to cry, to weep], de: [weinen], it: [piangere], fr: [pleurer] }

@@ -212,7 +212,7 @@ words:
     pos: noun
     gender: f
     plural: suttascripziuns
-    pronunciation: sutəʃkripˈtsjun
+    pronunciation: zutəʃkripˈtsjun
     meanings: { en: [signature], de: [Unterschrift], it: [firma], fr: [signature] }
     sentence: Sil contract maunca aunc Vossa suttascripziun, signur Caduff.
     sentenceMeanings:

@@ -11,17 +11,17 @@ words:
     gender: f
     pronunciation: pɔˈlitikə
     meanings: { en: [politics, policy], de: [Politik], it: [politica], fr: [politique] }
+    hint:
+      en: what governments and parties do
+      de: was Regierungen und Parteien betreiben
+      it: l'attività di governi e partiti
+      fr: l'activité des gouvernements et des partis
     sentence: Duront la tscheina discurrin nus mai da politica.
     sentenceMeanings:
       en: We never talk about politics during dinner.
       de: Beim Abendessen reden wir nie über Politik.
       it: Durante la cena non parliamo mai di politica.
       fr: Pendant le repas du soir, nous ne parlons jamais de politique.
-    hint:
-      en: the noun
-      de: das Substantiv
-      it: il sostantivo
-      fr: le nom
   - id: radunonza
     headword: radunonza
     pos: noun
@@ -263,11 +263,6 @@ words:
       de: Der Wolf ist zu einem politischen Problem geworden.
       it: Il lupo è diventato un problema politico.
       fr: Le loup est devenu un problème politique.
-    hint:
-      en: the adjective
-      de: das Adjektiv
-      it: l'aggettivo
-      fr: l'adjectif
   - id: cantunal
     headword: cantunal
     pos: adjective

@@ -219,10 +219,10 @@ words:
       it: Mia madre legge solo le notizie locali.
       fr: Ma mère ne lit que les nouvelles locales.
     hint:
-      en: concerning one place
-      de: einen Ort betreffend
-      it: che riguarda un luogo
-      fr: qui concerne un lieu
+      en: "of news or politics, not of where someone was born"
+      de: "von Nachrichten oder Politik, nicht von der Herkunft"
+      it: "di notizie o di politica, non dell'origine"
+      fr: "pour l'actualité ou la politique, pas pour l'origine"
   - id: regiunal
     headword: regiunal
     pos: adjective
@@ -343,8 +343,8 @@ words:
       imperfect: [existevel, existevas, existeva, existevan, existevas, existevan]
       conditional: [existess, existesses, existess, existessen, existesses, existessen]
       subjunctive: [existi, existies, existi, existîen, existîes, existien]
-      participle: [existiu, existius, existida, existi, existidas]
-      imperative: [exista, existi]
+      participle: [existiu, null, null, null, null]
+      imperative: [null, null]
       gerund: existend
     meanings: { en: [to exist], de: [existieren, bestehen], it: [esistere], fr: [exister] }
     sentence: Nies chor exista dapi varga tschien onns.

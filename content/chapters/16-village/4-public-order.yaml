@@ -97,6 +97,11 @@ words:
       imperative: [engola, engulei]
       gerund: engulond
     meanings: { en: [to steal], de: [stehlen], it: [rubare], fr: [voler, dérober] }
+    hint:
+      en: to take what belongs to someone else
+      de: "nehmen, was anderen gehört"
+      it: prendere ciò che è di altri
+      fr: prendre ce qui est à autrui
     sentence: Miu velo ei vegnius engulaus avon la staziun.
     sentenceForm: engulaus
     sentenceMeanings:

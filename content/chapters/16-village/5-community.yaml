@@ -189,8 +189,13 @@ words:
     pos: noun
     gender: f
     plural: societads
-    pronunciation: sɔtsiəˈtat
+    pronunciation: sɔtsjəˈtat
     meanings: { en: [society], de: [Gesellschaft], it: [società], fr: [société] }
+    hint:
+      en: everyone who lives together in a country
+      de: "alle, die in einem Land zusammenleben"
+      it: tutti coloro che convivono in un paese
+      fr: tous ceux qui vivent ensemble dans un pays
     sentence: Nossa societad drova ils giuvens ed ils vegls.
     sentenceMeanings:
       en: Our society needs the young and the old.

@@ -253,7 +253,7 @@ words:
       imperfect: [gratulavel, gratulavas, gratulava, gratulavan, gratulavas, gratulavan]
       conditional: [gratulass, gratulasses, gratulass, gratulassen, gratulasses, gratulassen]
       subjunctive: [gratuleschi, gratuleschies, gratuleschi, gratuleien, gratuleies, gratuleschien]
-      participle: [gratulau, gratulaus, gratulada, gratulai, gratuladas]
+      participle: [gratulau, null, null, null, null]
       imperative: [gratulescha, gratulei]
       gerund: gratulond
     meanings: { en: [to congratulate], de: [gratulieren], it: [fare gli auguri, congratularsi], fr: [féliciter] }

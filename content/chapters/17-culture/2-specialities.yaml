@@ -268,7 +268,7 @@ words:
       conditional: [derivass, derivasses, derivass, derivassen, derivasses, derivassen]
       subjunctive: [derivi, derivies, derivi, deriveien, deriveies, derivien]
       participle: [derivau, derivaus, derivada, derivai, derivadas]
-      imperative: [deriva, derivei]
+      imperative: [null, null]
       gerund: derivond
     meanings: { en: [to come from, to derive], de: [stammen, herkommen], it: [provenire, derivare], fr: [provenir, dériver] }
     sentence: Quei caschiel deriva d'ina alp en Lumnezia.

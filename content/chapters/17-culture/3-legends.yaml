@@ -244,7 +244,7 @@ words:
       imperative: [cumpara, cumparei]
       gerund: cumparend
     meanings: { en: [to appear], de: [erscheinen], it: [apparire, comparire], fr: [apparaître] }
-    sentence: Tuttenina ei ina dunna cumparida ord la nebla.
+    sentence: Tuttenina ei ina dunna cumparida ord la brentina.
     sentenceForm: cumparida
     sentenceMeanings:
       en: Suddenly a woman appeared out of the fog.
