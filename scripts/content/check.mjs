@@ -9,6 +9,7 @@ import {
   resolveExistingPath,
   runCommand,
 } from './cli/runCommand.mjs';
+import { findEncodingFault } from './faults.mjs';
 import { formatPath, listTextFiles, readTextFile } from './files.mjs';
 import { recordFingerprints } from './fingerprints/fingerprintStore.mjs';
 import { loadContent } from './load/loadContent.mjs';
@@ -21,12 +22,20 @@ function validateScopes(scopes, content) {
   }
 }
 
+function readCorpusLines(filePath) {
+  const text = readTextFile(filePath);
+  if (findEncodingFault(filePath, text)) {
+    throw new ArgumentError(`--corpus: ${filePath} is not UTF-8`);
+  }
+  return text.split('\n');
+}
+
 function readExtraCorpus(directory) {
   const filePaths = listTextFiles(resolveExistingPath('corpus', directory));
   if (filePaths.length === 0) {
     throw new ArgumentError(`--corpus ${directory}: the directory has no .txt files`);
   }
-  return filePaths.flatMap((filePath) => readTextFile(filePath).split('\n'));
+  return filePaths.flatMap(readCorpusLines);
 }
 
 async function runCheck(options) {

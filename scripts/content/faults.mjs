@@ -1,5 +1,7 @@
 import { formatPath } from './files.mjs';
 
+const REPLACEMENT_CHARACTER = '\ufffd';
+
 /**
  * Creates a fault at `keyPath`, relative to `item`. `text` is the Romansh form at fault; only a
  * fault that has one can be listed in exceptions.yaml. The line is resolved on demand, because
@@ -20,6 +22,15 @@ export function createFault(item, keyPath, { rule, cause, text }) {
 /** Creates a fault whose `line` is already known. */
 export function createLineFault(filePath, line, { rule, cause }) {
   return { source: { filePath, getLine: () => line }, keyPath: [], rule, cause };
+}
+
+/** Returns a fault at the first line of `text` that did not decode as UTF-8, or null. */
+export function findEncodingFault(filePath, text) {
+  if (!text.includes(REPLACEMENT_CHARACTER)) {
+    return null;
+  }
+  const line = text.split(REPLACEMENT_CHARACTER)[0].split('\n').length;
+  return createLineFault(filePath, line, { rule: 'file', cause: 'the file is not UTF-8' });
 }
 
 /** Returns one `FILE:LINE: cause [rule]` string for each distinct fault, in file and line order. */

@@ -1,6 +1,6 @@
 import { normalizeText } from '../../src/course/text.js';
 import { listWordForms } from '../../src/course/wordForms.js';
-import { groupBy } from './collections.mjs';
+import { groupBy, memoize } from './collections.mjs';
 
 /** Indexes what the course teaches, for resolving the tokens of its texts. */
 export function createLexicon(content) {
@@ -21,7 +21,7 @@ export function createLexicon(content) {
 
   return {
     /** Returns `{ text, slot, wordId, chapterOrder }` for each stored form spelled as `token`. */
-    findForms: (token) => formsByKey.get(normalizeText(token)) ?? [],
+    findForms: memoize((token) => formsByKey.get(normalizeText(token)) ?? []),
     isName: (token) => names.has(token),
     /** Returns whether `passage` cites letters of the sound guide ("*tg*") and not a word. */
     citesLetters: (passage) =>

@@ -103,12 +103,15 @@ export function listWrittenWords(text) {
   return (text.match(WRITTEN_WORD_PATTERN) ?? []).filter((word) => !isAffix(word));
 }
 
+function splitWrittenWord(word) {
+  if (!/['-]/.test(word)) {
+    return [word];
+  }
+  return splitWords(word).map(({ text, end }) => (word[end] === "'" ? `${text}'` : text));
+}
+
 /** Lists the tokens of `text`, without affixes. A cited elided form ("ch'") is one token. */
-export const listTokens = memoize((text) =>
-  listWrittenWords(text).flatMap((word) =>
-    splitWords(word).map((token) => (word[token.end] === "'" ? `${token.text}'` : token.text)),
-  ),
-);
+export const listTokens = memoize((text) => listWrittenWords(text).flatMap(splitWrittenWord));
 
 /** Lists the tokens of `text` as case-insensitive lookup keys. */
 export function listTokenKeys(text) {

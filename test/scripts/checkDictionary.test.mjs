@@ -113,6 +113,11 @@ test('an elided form must be a Hunspell prefix or occur in the corpus', () => {
   assert.deepEqual(listReportedTexts('form', word), ["cas'"]);
 });
 
+test('the news list attests an elided form joined to the next word', () => {
+  const word = { ...HOUSE, forms: { beforeVowel: ["bun'"] } };
+  assert.deepEqual(listReportedTexts('form', word), []);
+});
+
 for (const [description, headword, pronunciation] of [
   ['a length mark', 'casa', 'ˈkaːzə'],
   ['c for tg', 'tgaun', 'cawn'],

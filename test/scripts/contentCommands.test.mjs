@@ -107,6 +107,42 @@ test('--text reports a fault at its line', (t) => {
   assert.ok(stdout.startsWith(`${course.getPath('../draft.txt')}:3: "chau" is not in`));
 });
 
+test('--text refuses an empty file', (t) => {
+  const course = createTinyCourse(t);
+  course.writeFile('../draft.txt', '');
+  assert.match(
+    course.runCheck('--text', course.getPath('../draft.txt')).stdout,
+    /:1: the file is empty/,
+  );
+});
+
+test('--text refuses a file that is not UTF-8', (t) => {
+  const course = createTinyCourse(t);
+  course.writeFile('../draft.txt', Buffer.from('aua\ncaffè', 'latin1'));
+  assert.match(
+    course.runCheck('--text', course.getPath('../draft.txt')).stdout,
+    /:2: the file is not UTF-8/,
+  );
+});
+
+test('--corpus refuses a file that is not UTF-8', (t) => {
+  const course = createTinyCourse(t);
+  course.writeFile('../corpus/book.txt', Buffer.from('caffè', 'latin1'));
+  assert.match(
+    course.runCheck('--corpus', course.getPath('../corpus')).stderr,
+    /book\.txt is not UTF-8/,
+  );
+});
+
+test("Hunspell files are found in the publisher's subdirectory of each idiom", (t) => {
+  const course = createCheckedCourse(t);
+  for (const name of ['rm-sursilv.aff', 'rm-sursilv.dic']) {
+    course.writeFile(`../hunspell/rm-sursilv/${name}`, course.readFile(`../hunspell/${name}`));
+    rmSync(course.getPath(`../hunspell/${name}`));
+  }
+  assert.equal(course.runCheck('--chapter', 'food').status, 0);
+});
+
 for (const option of ['--chapter', '--reference', '--corpus', '--text']) {
   test(`an unknown value of ${option} is an argument error`, (t) => {
     const { status, stderr } = createTinyCourse(t).runCheck(option, 'missing');

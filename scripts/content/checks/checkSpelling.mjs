@@ -45,10 +45,14 @@ function checkRumantschGrischun({ text }, lexicon) {
  * `checkSpelling(passage) => [{ rule, text, cause }]`.
  */
 export async function createSpellingCheck({ passages, lexicon, reference }) {
+  // Most passages are stored forms that the .dic file lists verbatim.
+  const needsHunspell = ({ type, text }) => type !== 'form' || !reference.spellings.has(text);
   const spellCheckers = new Map();
   for (const [idiom, idiomPassages] of groupBy(passages, (passage) => passage.idiom)) {
     const files = reference.getHunspellFiles(idiom);
-    const texts = idiomPassages.flatMap(({ text }) => [text, restoreElidedVowels(text)]);
+    const texts = idiomPassages
+      .filter(needsHunspell)
+      .flatMap(({ text }) => [text, restoreElidedVowels(text)]);
     spellCheckers.set(idiom, files && (await loadSpellChecker(files, texts)));
   }
 
@@ -62,7 +66,9 @@ export async function createSpellingCheck({ passages, lexicon, reference }) {
       return [];
     }
     return [
-      ...checkHunspell(passage, { isSpelledCorrectly, lexicon, reference }),
+      ...(needsHunspell(passage)
+        ? checkHunspell(passage, { isSpelledCorrectly, lexicon, reference })
+        : []),
       ...(passage.idiom === COURSE_IDIOM ? checkRumantschGrischun(passage, lexicon) : []),
     ];
   };

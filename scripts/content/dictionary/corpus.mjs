@@ -18,15 +18,16 @@ function splitQuery(query) {
   return query.endsWith("'") ? [...tokens.slice(0, -1), `${tokens.at(-1)}'`] : tokens;
 }
 
-/** Maps each token of `lines` to the line of each of its occurrences. */
+/** Maps each token of `lines` to the `{ line, tokens }` of each of its occurrences. */
 const getIndex = memoize((lines) => {
-  const linesByToken = new Map();
+  const sentencesByToken = new Map();
   for (const line of lines) {
-    for (const token of splitTokens(line)) {
-      appendToGroup(linesByToken, token, line);
+    const sentence = { line, tokens: splitTokens(line) };
+    for (const token of sentence.tokens) {
+      appendToGroup(sentencesByToken, token, sentence);
     }
   }
-  return linesByToken;
+  return sentencesByToken;
 });
 
 /** Counts the occurrences of one normalized `token` in `corpusLines`. */
@@ -37,10 +38,9 @@ export function countToken(token, corpusLines) {
 /** Lists the corpus occurrences of a word or phrase as `{ line, tokens, index }`. */
 export function findOccurrences(phrase, reference) {
   const phraseTokens = splitQuery(phrase);
-  const lines = new Set(getIndex(reference.corpusLines).get(phraseTokens[0]));
+  const sentences = new Set(getIndex(reference.corpusLines).get(phraseTokens[0]));
   const occurrences = [];
-  for (const line of lines) {
-    const tokens = splitTokens(line);
+  for (const { line, tokens } of sentences) {
     for (const index of tokens.keys()) {
       if (phraseTokens.every((token, offset) => tokens[index + offset] === token)) {
         occurrences.push({ line, tokens, index });

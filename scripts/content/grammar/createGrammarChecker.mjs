@@ -1,5 +1,5 @@
-import { cleanText } from '../../../src/course/text.js';
-import { createLexicon } from './lexicon/createLexicon.mjs';
+import { cleanText, splitWords } from '../../../src/course/text.js';
+import { createGrammarLexicon } from './lexicon/createGrammarLexicon.mjs';
 import { checkAdjectiveAfterNoun, checkAdjectiveBeforeNoun } from './rules/adjectives.mjs';
 import {
   checkArticleBeforePossessive,
@@ -77,19 +77,28 @@ function isFirstOnItsSpan(fault, index, faults) {
 
 /**
  * Returns `checkGrammar(sentence)`, which lists `{ rule, text, cause }` in text order. `sentence`
- * may be several sentences or a fragment. The gender and forms of `words` outrank `reference`,
- * whose tables are all optional.
+ * may be several sentences or a fragment.
+ *
+ * A text made of the course's `words` and `names` is judged by those alone, so its result does not
+ * depend on the reference. An open text, which has any other word, also takes readings from
+ * `reference`, whose tables are all optional.
  */
 export function createGrammarChecker({ words, names, reference }) {
-  const lexicon = createLexicon({
-    words: words ?? [],
-    names: names ?? {},
-    reference: reference ?? {},
-  });
+  const courseLexicon = createGrammarLexicon({ words, names, reference: {} });
+  let openLexicon;
+
+  function getLexicon(isOpenText) {
+    if (!isOpenText) {
+      return courseLexicon;
+    }
+    openLexicon ??= createGrammarLexicon({ words, names, reference });
+    return openLexicon;
+  }
 
   return function checkGrammar(sentence) {
     const text = cleanText(sentence);
-    const tokens = tokenizeText(text, lexicon);
+    const isOpenText = !splitWords(text).every((word) => courseLexicon.isCourseWord(word.text));
+    const tokens = tokenizeText(text, getLexicon(isOpenText), isOpenText);
     return [
       ...applyRules(NOUN_PHRASE_RULES, listNounPhrases(tokens)),
       ...applyRules(TOKEN_RULES, tokens),

@@ -31,7 +31,7 @@ function parseRow(line, columns) {
 /**
  * Indexes tab-separated `lines`, of which the first is the header, under each alternative in
  * `keyColumn`. Returns `has`, `keys` and `get` as a Map has them; `get` returns `selectValue(rows)`.
- * Rows are parsed on access: keeping all of them in memory doubles the run time of a check.
+ * Rows are parsed on access, because a check reads few of them.
  */
 export function parseTable([header, ...lines], keyColumn, selectValue) {
   const columns = header

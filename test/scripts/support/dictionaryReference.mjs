@@ -40,6 +40,7 @@ const TABLES = {
   'open/frequency.tsv': [
     'form|news_count',
     'latg|900',
+    "bun'aura|7",
     'drova|50',
     'scret|40',
     'suttascret|5',

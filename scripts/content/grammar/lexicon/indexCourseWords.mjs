@@ -63,23 +63,23 @@ function addVerb(index, { headword: lemma }, forms) {
   addReading(index, forms.variant, { category: 'verbVariant', lemma, values: PERSONS });
 }
 
-function addOtherWord(index, word, forms) {
-  if (forms.feminine) {
-    addAdjective(index, word, forms);
-    return;
-  }
-  const texts = listWordForms(word).map((form) => form.text);
-  addReading(index, texts, { category: word.pos, lemma: word.headword });
-}
-
 const INDEXERS = { noun: addNoun, adjective: addAdjective, verb: addVerb };
 
 /** Maps each form of the course's `words` to its readings. */
 export function indexCourseWords(words) {
   const index = new Map();
   for (const word of words.filter(({ headword }) => typeof headword === 'string')) {
-    const addWord = INDEXERS[word.pos] ?? addOtherWord;
-    addWord(index, word, word.forms ?? {});
+    const forms = word.forms ?? {};
+    const addParadigm = INDEXERS[word.pos] ?? (forms.feminine ? addAdjective : null);
+    addParadigm?.(index, word, forms);
+
+    const otherForms = listWordForms(word)
+      .map((form) => form.text)
+      .filter((text) => !addParadigm || !index.has(text.toLowerCase()));
+    addReading(index, otherForms, {
+      category: addParadigm ? 'variant' : word.pos,
+      lemma: word.headword,
+    });
   }
   return index;
 }

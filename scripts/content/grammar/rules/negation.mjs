@@ -1,6 +1,11 @@
 import { NEGATIONS } from '../lexicon/functionWords.mjs';
 import { isClauseVerb } from '../syntax/isClauseVerb.mjs';
-import { canBeFiniteVerb, isNominal, isPersonalPronoun } from '../syntax/tokenQueries.mjs';
+import {
+  canBeFiniteVerb,
+  isNominal,
+  isPersonalPronoun,
+  listClauseTokensBefore,
+} from '../syntax/tokenQueries.mjs';
 import { createFault } from './createFault.mjs';
 
 const CAUSE = 'expected the single negation "buca" after the finite verb';
@@ -22,7 +27,10 @@ export function checkNegation(token) {
     return null;
   }
   const followsOpeningPronoun = isPersonalPronoun(previous) && previous.startsSentence;
-  const precedesVerb = isClauseVerb(next) && !next.isAdverb && !isNominal(next);
+  // With only adverbs before it, "vegn" is the numeral: aunc buca vegn.
+  const isNumeral =
+    next.form === 'vegn' && listClauseTokensBefore(token).every((other) => other.isAdverb);
+  const precedesVerb = !isNumeral && isClauseVerb(next) && !next.isAdverb && !isNominal(next);
   return followsOpeningPronoun || precedesVerb
     ? createFault('negation', [token, next], CAUSE)
     : null;

@@ -201,7 +201,9 @@ export function findSubject(verb) {
     return after;
   }
   if (before) {
-    return before.canBeAdverbial && after ? after : before;
+    // An amount after the verb is its complement: ina notg cuosta tschien francs.
+    const isInverted = before.canBeAdverbial && after && !NUMERALS.has(after.first.form);
+    return isInverted ? after : before;
   }
   return hasOpenSubjectPosition(verb) ? after : null;
 }

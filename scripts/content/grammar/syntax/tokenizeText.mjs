@@ -10,15 +10,13 @@ const SENTENCE_END_PATTERN = /[.!?:…«"„“‹–—]/;
  * An open text has a word outside the course. The lexicon may lack readings of such a word, so where
  * `isInOpenText` is set the rules skip the constructions that allow a second parse.
  */
-export function tokenizeText(text, lexicon) {
+export function tokenizeText(text, lexicon, isInOpenText) {
   const boundary = { ...lexicon.emptyEntry, text: '', isBoundary: true };
   boundary.previous = boundary;
   boundary.next = boundary;
 
-  const words = splitWords(text);
-  const isInOpenText = !words.every((word) => lexicon.isCourseWord(word.text));
   const tokens = [];
-  for (const word of words) {
+  for (const word of splitWords(text)) {
     const lastToken = tokens.at(-1);
     const separator = text.slice(lastToken?.end ?? 0, word.start);
     const startsSentence = !lastToken || SENTENCE_END_PATTERN.test(separator);

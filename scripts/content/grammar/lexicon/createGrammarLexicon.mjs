@@ -131,7 +131,7 @@ function createEntry(form, listedReadings, headwords) {
  * Returns `{ getEntry(text, startsSentence), isCourseWord(text), emptyEntry }`. An entry merges all
  * readings of a form. Within a category the course's `words` replace the readings of `reference`.
  */
-export function createLexicon({ words, names, reference }) {
+export function createGrammarLexicon({ words, names, reference }) {
   const closedClassIndex = indexClosedClasses();
   const courseIndex = indexCourseWords(words);
   const listReferenceReadings = indexReference(reference);
