@@ -39,6 +39,7 @@ const WORDS = [
   createNoun('sera', 'f', 'seras'),
   createNoun('lavur', 'f', 'lavurs'),
   createNoun('iert', 'm', 'orts'),
+  { ...createNoun('romontsch', 'm'), forms: { feminine: 'romontscha' } },
   { headword: 'geniturs', pos: 'noun', gender: 'm', pluralOnly: true },
   createAdjective('grond', 'gronds', 'gronda'),
   createAdjective('alv', 'alvs', 'alva'),
@@ -82,6 +83,7 @@ const CASES_BY_RULE = {
   'adjective-agreement': [
     ['an adjective before its noun agrees', 'ina grond casa', 'ina gronda casa'],
     ['an adjective after its noun agrees', 'Jeu hai ina casa alv.', 'Jeu hai ina casa alva.'],
+    ['a language name agrees as an adjective', 'in affon romontscha', 'in affon romontsch'],
     ['an attributive adjective has no -s', 'Quei ei in tgaun alvs.', 'Quei ei in tgaun alv.'],
   ],
   'article-form': [

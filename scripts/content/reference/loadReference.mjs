@@ -22,7 +22,6 @@ const GROUPED_TABLES = {
   headwords: ['open/headwords.tsv', 'lemma'],
   nouns: ['open/nouns.tsv', 'lemma'],
   adjectives: ['open/adjectives.tsv', 'lemma'],
-  verbModels: ['open/verbs-models.tsv', 'infinitive'],
   germanGlosses: ['open/glosses.tsv', 'sursilvan'],
   englishGlosses: ['open/share-alike/glosses-english.tsv', 'lemma'],
   pronunciations: ['open/pronunciation.tsv', 'word'],

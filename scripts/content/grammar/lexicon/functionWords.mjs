@@ -122,6 +122,11 @@ export const OTHER_FUNCTION_WORDS = createWordSet(`
   mei tei mi se na quel tschel tut nuot enzatgei zatgei enzatgi mintgin dapli si giu ora o
   naven anavos vinavon anavon ton digls gl'`);
 
+/** Each is both a noun and an adjective. */
+export const LANGUAGE_NAMES = createWordSet(
+  'romontsch sursilvan tudestg talian franzos engles spagnol portughes',
+);
+
 /** Nouns whose gender depends on their sense or referent. */
 export const TWO_GENDER_NOUNS = ['tema', 'collega', 'parsura'];
 

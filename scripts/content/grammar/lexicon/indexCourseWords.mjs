@@ -1,4 +1,6 @@
 import { listWordForms } from '../../../../src/course/wordForms.js';
+import { addPluralEnding } from '../../dictionary/nominalParadigm.mjs';
+import { LANGUAGE_NAMES } from './functionWords.mjs';
 import {
   ADJECTIVE_INFLECTIONS,
   FEMININE,
@@ -21,6 +23,10 @@ function addNoun(index, { headword, gender, plural, pluralOnly }, forms) {
   addForm(forms.feminine, [FEMININE]);
   addForm(forms.collective, [FEMININE]);
   addForm(forms.femininePlural, [FEMININE_PLURAL]);
+  if (LANGUAGE_NAMES.has(headword) && forms.feminine) {
+    const formInS = addPluralEnding(headword);
+    addAdjective(index, { headword }, { ...forms, predicative: formInS, masculinePlural: formInS });
+  }
 }
 
 function addAdjective(index, { headword: lemma }, forms) {

@@ -1,4 +1,4 @@
-import { COORDINATORS, createWordSet } from '../lexicon/functionWords.mjs';
+import { COORDINATORS, LANGUAGE_NAMES, createWordSet } from '../lexicon/functionWords.mjs';
 import {
   MASCULINE,
   PLURALS,
@@ -24,9 +24,6 @@ const PARTICIPLE_PATTERN = /([ai]u|[ai]da|ai|tga?|ess|essa|[ie][ae]rta?|scrett?a
 const MEASURE_NOUNS = createWordSet('tec pèr pau zic tozzel gram grams kilo kilos liter liters');
 // Without a determiner these nouns qualify the adjective: per part, dus meters.
 const QUALIFYING_NOUNS = createWordSet('part colur meter meters kilometers onns');
-const LANGUAGE_NAMES = createWordSet(
-  'romontsch sursilvan tudestg talian franzos engles spagnol portughes',
-);
 const LANGUAGE_VERBS = [
   'tschintschar',
   'discuorer',
