@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import AppProviders from './src/app/AppProviders';
 import ErrorBoundary from './src/app/ErrorBoundary';
 import Overlays from './src/app/Overlays';
-import { LINKING, SCREENS } from './src/app/screens';
+import { LINKING, SCREENS, WITHOUT_ANIMATION } from './src/app/screens';
 import { useReducedMotion } from './src/hooks/useMotion';
 import { useProgress } from './src/hooks/useProgress';
 import FirstRunPage from './src/pages/firstRun/FirstRunPage';
@@ -15,7 +15,6 @@ import { ColorSchemeContext } from './src/theme/theme';
 const Stack = createStackNavigator();
 
 const NAVIGATION_THEMES = { light: DefaultTheme, dark: DarkTheme };
-const WITHOUT_ANIMATION = { animation: 'none', gestureEnabled: false };
 
 const renderNavigatorLayout = ({ children }) => <Overlays>{children}</Overlays>;
 const renderScreenLayout = ({ children }) => <ErrorBoundary>{children}</ErrorBoundary>;
@@ -38,13 +37,8 @@ const Navigator = () => {
       >
         {/* Until first run is done no other screen exists, so no link can bypass it. */}
         {isFirstRunDone ? (
-          Object.entries(SCREENS).map(([name, { getComponent, isTab }]) => (
-            <Stack.Screen
-              key={name}
-              name={name}
-              getComponent={getComponent}
-              options={isTab ? WITHOUT_ANIMATION : undefined}
-            />
+          Object.entries(SCREENS).map(([name, { path, ...screenProps }]) => (
+            <Stack.Screen key={name} name={name} {...screenProps} />
           ))
         ) : (
           <Stack.Screen name="FirstRun" component={FirstRunPage} />

@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
+import LottieView from 'lottie-react-native';
 
 import App from './App';
 import { clock } from './device/clock';
@@ -19,6 +20,7 @@ const services = {
   deviceLanguages: listDeviceLanguages(),
   editorAddress: Constants.expoConfig.extra.editorAddress,
   files,
+  LottieView,
   secrets,
   storage,
   widgets,

@@ -5,11 +5,9 @@ import { createDevServices } from './createDevServices';
 import { takeLaunchOptions } from './launchOptions';
 import { loadSampleLearner } from './loadSampleLearner';
 import DevPanel from './panel/DevPanel';
-import { serveLottieLocally } from './serveLottieLocally';
 
 const { services, controls } = createDevServices();
 const launchOptions = takeLaunchOptions();
-serveLottieLocally();
 
 /** The app on stand-ins. It is unmounted while a sample learner replaces the stored data. */
 const DevApp = () => {

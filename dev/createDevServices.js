@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import { files } from '../device/files';
 import { listDeviceLanguages } from '../device/languages';
 import { storage } from '../device/storage';
+import LazyLottieView from './lottie/LazyLottieView';
 import { browserFiles } from './standIns/browserFiles';
 import { createAdjustableClock } from './standIns/createAdjustableClock';
 import { createLocalBilling } from './standIns/createLocalBilling';
@@ -39,6 +40,7 @@ export function createDevServices() {
     deviceLanguages: listDeviceLanguages(),
     editorAddress: '',
     files: Platform.OS === 'web' ? browserFiles : files,
+    LottieView: LazyLottieView,
     secrets: createMemorySecrets(),
     storage: { ...storage, setItem },
     widgets: createMemoryWidgets(),

@@ -1,7 +1,7 @@
 const { createMetroConfig } = require('../scripts/createMetroConfig');
 
 const config = createMetroConfig(__dirname);
-// See serveLottieLocally.js.
+// See lottie/OfflineLottieView.js.
 config.resolver.assetExts.push('wasm');
 
 module.exports = config;

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo, Platform, useColorScheme } from 'react-native';
+import { AccessibilityInfo, Appearance, Platform, useColorScheme } from 'react-native';
 
 import { ReducedMotionContext } from '../hooks/useMotion';
 import { useProgress } from '../hooks/useProgress';
@@ -30,6 +30,13 @@ const PreferencesProvider = ({ children }) => {
       document.documentElement.lang = language;
     }
   }, [language]);
+
+  // Share sheets, pickers and system bars follow the chosen theme too.
+  useEffect(() => {
+    if (Platform.OS !== 'web') {
+      Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme);
+    }
+  }, [theme]);
 
   return (
     <LanguageContext value={language}>

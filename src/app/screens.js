@@ -1,3 +1,5 @@
+import { getActionFromState, StackActions } from '@react-navigation/native';
+
 import BadgesPage from '../pages/badges/BadgesPage';
 import DialogueListPage from '../pages/dialogues/DialogueListPage';
 import DialoguePage from '../pages/dialogues/DialoguePage';
@@ -26,17 +28,33 @@ import MailSettingsPage from '../pages/settings/MailSettingsPage';
 import OutboxPage from '../pages/settings/OutboxPage';
 import SettingsPage from '../pages/settings/SettingsPage';
 
+export const WITHOUT_ANIMATION = { animation: 'none', gestureEnabled: false };
+
+// The back gesture stays within the page margin, clear of a card's swipe to the right.
+const EDGE_GESTURE_ONLY = { gestureResponseDistance: 16 };
+
+// Each lesson and dialogue has one screen in the stack, so no link replaces a running session.
+const getId = ({ params }) => params.id;
+
 // Metro inlines the imports above, so a page's module is evaluated when the page first opens.
 export const SCREENS = {
-  Home: { path: '', getComponent: () => HomePage, isTab: true },
-  Route: { path: 'route', getComponent: () => RoutePage, isTab: true },
-  Dictionary: { path: 'dictionary', getComponent: () => DictionaryPage, isTab: true },
-  Language: { path: 'language', getComponent: () => LanguagePage, isTab: true },
+  Home: { path: '', getComponent: () => HomePage, options: WITHOUT_ANIMATION },
+  Route: { path: 'route', getComponent: () => RoutePage, options: WITHOUT_ANIMATION },
+  Dictionary: {
+    path: 'dictionary',
+    getComponent: () => DictionaryPage,
+    options: WITHOUT_ANIMATION,
+  },
+  Language: { path: 'language', getComponent: () => LanguagePage, options: WITHOUT_ANIMATION },
   Chapter: { path: 'chapter/:id', getComponent: () => ChapterPage },
-  Lesson: { path: 'lesson/:id', getComponent: () => LessonPage },
+  Lesson: { path: 'lesson/:id', getComponent: () => LessonPage, getId },
   Dialogues: { path: 'dialogues', getComponent: () => DialogueListPage },
-  Dialogue: { path: 'dialogue/:id', getComponent: () => DialoguePage },
-  Flashcards: { path: 'flashcards', getComponent: () => FlashcardsPage },
+  Dialogue: { path: 'dialogue/:id', getComponent: () => DialoguePage, getId },
+  Flashcards: {
+    path: 'flashcards',
+    getComponent: () => FlashcardsPage,
+    options: EDGE_GESTURE_ONLY,
+  },
   Practice: { path: 'practice', getComponent: () => PracticePage },
   Word: { path: 'word/:id', getComponent: () => WordPage },
   Reader: { path: 'reader', getComponent: () => ReaderPage },
@@ -59,6 +77,11 @@ export const SCREENS = {
 
 export const LINKING = {
   prefixes: ['senda://'],
+  // Home is the root, so its link returns there, through any leave guard, and never stacks a copy.
+  getActionFromState: (state, config) =>
+    state.routes.at(-1).name === 'Home'
+      ? StackActions.popTo('Home')
+      : getActionFromState(state, config),
   config: {
     initialRouteName: 'Home',
     screens: {

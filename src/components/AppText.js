@@ -1,5 +1,6 @@
 import { StyleSheet, Text } from 'react-native';
 
+import { useLanguage } from '../strings/useStrings';
 import { createThemedStyleSheet } from '../theme/theme';
 import { TEXT_VARIANTS } from '../theme/typography';
 
@@ -8,10 +9,12 @@ const mapValues = (object, transform) =>
 
 /** `variant` is a key of TEXT_VARIANTS and `color` a palette token. */
 const AppText = ({ variant = 'body', color = 'ink', isCentered = false, style, ...textProps }) => {
+  const language = useLanguage();
   const colorStyles = useColorStyles();
 
   return (
     <Text
+      accessibilityLanguage={language}
       maxFontSizeMultiplier={TEXT_VARIANTS[variant].maxScale}
       style={[styles[variant], colorStyles[color], isCentered && styles.centered, style]}
       {...textProps}

@@ -5,15 +5,15 @@ import { useAnnouncement } from '../hooks/useAnnouncement';
 import AppText from './AppText';
 import Card from './Card';
 
-// Clears the tab bar and a pinned button.
-const BOTTOM_OFFSET = 88;
+// Below the top bar, where neither the keyboard nor a pinned button is in the way.
+const TOP_OFFSET = 58;
 
 const Toast = ({ message, detail }) => {
   const insets = useSafeAreaInsets();
   useAnnouncement(`${message} ${detail}`);
 
   return (
-    <View style={[styles.layer, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <View style={[styles.layer, { top: insets.top + TOP_OFFSET }]}>
       <Card testID="toast" role="alert" tone="primary" style={styles.toast}>
         <AppText variant="strong" color="onPrimary">
           {message}

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import LottieView from 'lottie-react-native';
 import { Linking } from 'react-native';
 
 import App from '../../App';
@@ -32,6 +33,7 @@ export async function renderApp(path, { learner = 'basics', ...overrides } = {})
     createSmtpMailer: createLocalMailer,
     deviceLanguages: ['en'],
     editorAddress: '',
+    LottieView,
     widgets: createMemoryWidgets(),
     ...overrides,
   };

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
-import { AppState } from 'react-native';
+import { AppState, Linking } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { SCREENS } from '../../src/app/screens';
@@ -43,6 +43,16 @@ test('a screen that throws shows a way back', async () => {
 
   await pressButton('Go to Home');
   expect(screen.getByTestId('continue-card')).toBeOnTheScreen();
+});
+
+test("the goal widget's link asks before it leaves a running lesson", async () => {
+  await renderApp(`lesson/${SAMPLE_IDS.Lesson}`);
+  await pressButton('Next');
+  const [, handleUrl] = Linking.addEventListener.mock.calls.at(-1);
+  act(() => handleUrl({ url: 'senda://' }));
+
+  await pressButton('Leave');
+  expect(screen.getAllByTestId('continue-card', { includeHiddenElements: true })).toHaveLength(1);
 });
 
 test('a swipe grades the card with a haptic', async () => {

@@ -51,7 +51,9 @@ const ExercisePrompt = ({ item, isAnswered }) => {
           <WordClass word={word} />
         </>
       )}
-      {task === 'typePlural' && <Headword text={word.headword} />}
+      {(task === 'typePlural' || (task === 'typeWord' && isAnswered)) && (
+        <Headword text={word.headword} />
+      )}
       {task === 'chooseArticle' && renderGap('', ` ${word.headword}`, 'title')}
       {(task === 'typePlural' || task === 'chooseArticle') && (
         <WordMeaning word={word} variant="body" />

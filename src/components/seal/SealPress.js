@@ -1,10 +1,10 @@
 import * as Haptics from 'expo-haptics';
-import LottieView from 'lottie-react-native';
 import { useEffect } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 
 import sealPressAnimation from '../../../assets/seal-press.json';
 import { useAnimatedTarget, useReducedMotion } from '../../hooks/useMotion';
+import { useServices } from '../../services/ServicesContext';
 import Seal from './Seal';
 
 const STAGE_SIZE = 200;
@@ -15,6 +15,7 @@ const ANIMATION_SIZE = { height: STAGE_SIZE, width: STAGE_SIZE };
 
 /** Presses the seal of `badgeId`: a stamp comes down on wax and lifts to reveal the emblem. */
 const SealPress = ({ badgeId }) => {
+  const { LottieView } = useServices();
   const isMotionReduced = useReducedMotion();
   const opacity = useAnimatedTarget(1, { initialValue: 0, duration: 100, delay: IMPACT_TIME_MS });
 

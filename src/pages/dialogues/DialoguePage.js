@@ -5,17 +5,16 @@ import AccessGate from '../paywall/AccessGate';
 import DialogueSession from './DialogueSession';
 
 const DialoguePage = ({ route }) => {
-  const { id } = route.params;
-  const dialogue = getDialogue(id);
+  const dialogue = getDialogue(route.params.id);
   const [run, setRun] = useState({ number: 1 });
 
   return (
     <AccessGate content={dialogue}>
       <DialogueSession
-        key={`${id}-${run.number}`}
+        key={run.number}
         dialogue={dialogue}
-        ownSpeaker={run.id === id ? run.ownSpeaker : undefined}
-        onPlayPart={(ownSpeaker) => setRun({ number: run.number + 1, id, ownSpeaker })}
+        ownSpeaker={run.ownSpeaker}
+        onPlayPart={(ownSpeaker) => setRun({ number: run.number + 1, ownSpeaker })}
       />
     </AccessGate>
   );

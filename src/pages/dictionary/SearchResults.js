@@ -4,6 +4,7 @@ import AppText from '../../components/AppText';
 import EmptyState from '../../components/EmptyState';
 import PageList from '../../components/page/PageList';
 import { searchCourse, suggestSpellings } from '../../course/search/searchCourse';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLanguage, useStrings } from '../../strings/useStrings';
 import SearchResultRow from './SearchResultRow';
 
@@ -18,6 +19,7 @@ const SearchResults = ({ query }) => {
   const listRef = useRef(null);
   const hits = searchCourse(query, language);
   const suggestions = hits.length === 0 ? suggestSpellings(query, language) : [];
+  useAnnouncement(hits.length > 0 ? strings.hitCount(hits.length) : strings.noEntry);
 
   useEffect(() => {
     listRef.current.scrollToOffset({ offset: 0, animated: false });
@@ -25,7 +27,7 @@ const SearchResults = ({ query }) => {
 
   const header =
     hits.length > 0 ? (
-      <AppText aria-live="polite" variant="chip" color="muted">
+      <AppText variant="chip" color="muted">
         {strings.hitCount(hits.length)}
       </AppText>
     ) : (

@@ -32,7 +32,7 @@ const WordPage = ({ navigation, route }) => {
           title={lesson.subtitles[language]}
           subtitle={strings.content.position(lesson.chapterOrder, lesson.order)}
           isDone={isLearned}
-          onPress={() => navigation.navigate('Lesson', { id: lesson.id })}
+          onPress={() => navigation.navigate('Lesson', { id: lesson.id }, { pop: true })}
         />
       </Section>
       <FormTables word={word} />

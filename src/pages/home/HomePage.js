@@ -5,6 +5,7 @@ import { useScreenProgress } from '../../hooks/useProgress';
 import { useStrings } from '../../strings/useStrings';
 import ActivityGrid from './ActivityGrid';
 import ContinueCard from './ContinueCard';
+import OutboxOffer from './OutboxOffer';
 import TodayPanel from './TodayPanel';
 import WordOfTheDayCard from './WordOfTheDayCard';
 
@@ -28,6 +29,7 @@ const HomePage = ({ navigation }) => {
         right={<WordOfTheDayCard progress={progress} />}
       />
       <ActivityGrid />
+      <OutboxOffer progress={progress} />
     </Page>
   );
 };

@@ -7,7 +7,7 @@ const LessonPage = ({ route }) => {
 
   return (
     <AccessGate content={lesson}>
-      <LessonSession key={route.params.id} lesson={lesson} />
+      <LessonSession lesson={lesson} />
     </AccessGate>
   );
 };

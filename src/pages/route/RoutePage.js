@@ -1,4 +1,5 @@
 import { FlatList, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import PageFrame from '../../components/page/PageFrame';
 import { outline } from '../../course/outline';
@@ -17,15 +18,18 @@ const LEVELS_FROM_TOP = Array.from({ length: PEAK_LEVEL + 1 }, (_, index) => PEA
 
 const RoutePage = () => {
   const strings = useStrings().tabs;
+  const insets = useSafeAreaInsets();
   const progress = useScreenProgress();
   const { width, height, fontScale } = useLayout();
 
   const currentChapter = getCurrentChapter(progress, outline);
   const reachedLevel = getCurrentLesson(progress, outline) ? currentChapter.order : PEAK_LEVEL;
   const bandSize = { width, height: Math.round(BAND_HEIGHT * Math.max(1, fontScale)) };
-  const visibleBandCount = Math.ceil((height - BARS_HEIGHT) / bandSize.height);
+  const visibleBandCount = Math.ceil(
+    (height - BARS_HEIGHT - insets.top - insets.bottom) / bandSize.height,
+  );
   const markerIndex = PEAK_LEVEL - currentChapter.order;
-  const firstVisibleIndex = Math.max(0, markerIndex - Math.floor(visibleBandCount / 2.1));
+  const firstVisibleIndex = Math.max(0, markerIndex - Math.floor((visibleBandCount - 1) / 2));
 
   const renderItem = ({ item: level }) => {
     const chapter = outline.chapters[level - 1];

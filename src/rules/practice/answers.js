@@ -1,5 +1,5 @@
 import { getSingularArticle, joinWords, PLURAL_ARTICLES } from '../../course/grammar';
-import { listMeaningKeys } from '../../course/meanings';
+import { LANGUAGES } from '../../course/languages';
 import { foldText, normalizeText } from '../../course/text';
 
 /** The prompt shows the meanings, part of speech and hint of `word`. */
@@ -10,9 +10,14 @@ function fitsPrompt(candidate, word, language) {
   if (word.hint || candidate.pos !== word.pos) {
     return false;
   }
-  const promptKeys = listMeaningKeys(word, language);
-  const candidateKeys = listMeaningKeys(candidate, language);
-  return candidateKeys.includes(promptKeys[0]);
+
+  // A secondary meaning counts only when a second language confirms that it is no homonym.
+  const sharesMeaning = (code) =>
+    word.meanings[code].some((meaning) => candidate.meanings[code].includes(meaning));
+  return (
+    candidate.meanings[language].includes(word.meanings[language][0]) ||
+    (sharesMeaning(language) && LANGUAGES.filter(sharesMeaning).length > 1)
+  );
 }
 
 function listWordAnswers(word, language) {

@@ -44,6 +44,14 @@ test('a taught synonym is right', () => {
   expect(judgeAnswer('tschercar', 'encurir')).toBe('right');
 });
 
+test('a word with the second meaning of the prompt is right', () => {
+  expect(judgeAnswer('sempel', 'lev')).toBe('right');
+});
+
+test('a word that shares only a homonym with the prompt is wrong', () => {
+  expect(judgeAnswer('era', 'memia')).toBe('wrong');
+});
+
 test('a stored variant is right', () => {
   expect(judgeAnswer('buca', 'buc')).toBe('right');
 });
