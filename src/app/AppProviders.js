@@ -4,7 +4,6 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -39,21 +38,19 @@ const AppProviders = ({ services, children }) => {
   }, [isReady]);
 
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        {/* The top bar is dark in both palettes. */}
-        <StatusBar style="light" />
-        <ServicesContext value={services}>
-          <ProgressStoreContext value={store}>
-            <ReportSenderContext value={reportSender}>
-              <PreferencesProvider>
-                {isReady && <ToastProvider>{children}</ToastProvider>}
-              </PreferencesProvider>
-            </ReportSenderContext>
-          </ProgressStoreContext>
-        </ServicesContext>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      {/* The top bar is dark in both palettes. */}
+      <StatusBar style="light" />
+      <ServicesContext value={services}>
+        <ProgressStoreContext value={store}>
+          <ReportSenderContext value={reportSender}>
+            <PreferencesProvider>
+              {isReady && <ToastProvider>{children}</ToastProvider>}
+            </PreferencesProvider>
+          </ReportSenderContext>
+        </ProgressStoreContext>
+      </ServicesContext>
+    </SafeAreaProvider>
   );
 };
 

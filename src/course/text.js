@@ -12,7 +12,7 @@ export function cleanText(text) {
     .normalize('NFC')
     .replace(INVISIBLE_PATTERN, '')
     .replace(APOSTROPHE_PATTERN, "'")
-    .replace(/\s+/g, ' ')
+    .replace(/\s{2,}|[^\S ]/g, ' ')
     .trim();
 }
 

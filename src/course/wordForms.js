@@ -11,7 +11,7 @@ export function listWordForms(word) {
 
   const { fused = {}, ...inflections } = word.forms ?? {};
   for (const [slot, value] of Object.entries(inflections)) {
-    [value].flat().forEach((text, index) => {
+    (Array.isArray(value) ? value : [value]).forEach((text, index) => {
       if (text) {
         forms.push({ text, slot, index });
       }

@@ -13,7 +13,7 @@ import { createContext, useContext } from 'react';
  * @property {(getAccount: () => Promise<MailAccount>) => Mailer} createComposerMailer
  * @property {React.ComponentType} LottieView The player of lottie-react-native.
  * @property {string} editorAddress Default recipient of reports; may be empty.
- * @property {string[]} deviceLanguages ISO 639-1 codes in the user's order of preference.
+ * @property {() => string[]} listDeviceLanguages ISO 639-1 codes, preferred language first.
  * @property {Billing} [billing] Without it, Buy and Restore report that the store is unavailable.
  */
 

@@ -1,6 +1,7 @@
 import { buildWidgetSnapshot } from './buildWidgetSnapshot';
 
-const SYNC_DELAY_MS = 500;
+// Widgets are out of sight while the app is open, and leaving the app flushes at once.
+const SYNC_DELAY_MS = 1000;
 const SNAPSHOT_INPUTS = ['isLoaded', 'today', 'settings', 'dayRecords', 'lessonProgress'];
 
 /** Writes the widget snapshot shortly after each change that alters it. */

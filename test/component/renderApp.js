@@ -31,7 +31,7 @@ export async function renderApp(path, { learner = 'basics', ...overrides } = {})
     ...createDevice(),
     createComposerMailer: createLocalMailer,
     createSmtpMailer: createLocalMailer,
-    deviceLanguages: ['en'],
+    listDeviceLanguages: () => ['en'],
     editorAddress: '',
     LottieView,
     widgets: createMemoryWidgets(),

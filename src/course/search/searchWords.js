@@ -1,6 +1,5 @@
-import { LANGUAGES } from '../languages.js';
 import { normalizeText } from '../text.js';
-import { getEntryFields, TERM_SEPARATOR, toQueryKey } from './createSearchIndex.js';
+import { isSeparator, scanColumn, toQueryKey } from './createSearchIndex.js';
 
 const LEADING_WORDS = [
   'il|igl|la|ils|las|in|ina',
@@ -13,96 +12,44 @@ const LEADING_WORD_PATTERN = new RegExp(`^(?:(?:${LEADING_WORDS}) |[a-z]+' ?)(?=
 const TRANSLITERATED_UMLAUT_PATTERN = /(a|o|(?<![aeq])u)e/g;
 // From this length a query also matches inside a compound: "Hütte" in "Berghütte".
 const MIN_INFIX_LENGTH = 4;
+const WORD_BOUNDARIES = " '-(";
+const INFINITIVE_MARKER = 'to ';
 
-const RANK = {
-  exactSpelling: 0,
-  exactHeadword: 1,
-  exactMeaning: 2,
-  exactForm: 3,
-  exactOtherMeaning: 4,
-  headwordPrefix: 5,
-  meaningPrefix: 6,
-  meaningInfix: 7,
-  formPrefix: 8,
-  otherMeaningPrefix: 9,
-  otherMeaningInfix: 10,
+// The rank of a match by what matched and how. Lower is better; a missing rank is no match.
+const RANKS = {
+  headword: { exact: 2, prefix: 6 },
+  phrase: { exact: 1, prefix: 9 },
+  meaning: { exact: 3, prefix: 7, infix: 8 },
+  form: { exact: 4, prefix: 9 },
+  otherMeaning: { exact: 5, prefix: 10, infix: 11 },
 };
-
-const hasTerm = (field, key) => field.includes(key.term);
-const hasMeaning = (field, key) => hasTerm(field, key) || field.includes(key.infinitive);
-const hasPrefix = (field, key) => key.prefixes.some((prefix) => field.includes(prefix));
-
-function createKey(text) {
-  return {
-    text,
-    term: TERM_SEPARATOR + text + TERM_SEPARATOR,
-    infinitive: `${TERM_SEPARATOR}to ${text}${TERM_SEPARATOR}`,
-    prefixes: [TERM_SEPARATOR, ' ', "'", '-', '('].map((boundary) => boundary + text),
-  };
-}
+// An exact headword whose accents match too: "pèr" before "per".
+const SAME_ACCENTS_RANK = 1;
 
 /** Returns the keys to try for `query`: as typed, without a leading article, and with umlauts. */
 function listKeys(index, query) {
   const typed = toQueryKey(query);
-  const texts = new Set([typed, typed.replace(LEADING_WORD_PATTERN, '')]);
-  for (const text of [...texts]) {
-    if (index.transliterations.includes(text)) {
-      texts.add(text.replace(TRANSLITERATED_UMLAUT_PATTERN, '$1'));
+  const keys = new Set([typed, typed.replace(LEADING_WORD_PATTERN, '')]);
+  for (const key of [...keys]) {
+    const keyWithUmlauts = key.replace(TRANSLITERATED_UMLAUT_PATTERN, '$1');
+    if (keyWithUmlauts !== key && index.transliterations.includes(key)) {
+      keys.add(keyWithUmlauts);
     }
   }
-  return [...texts].filter(Boolean).map(createKey);
+  return [...keys].filter(Boolean);
 }
 
-function rankMeanings(field, key, isChosenLanguage) {
-  if (!field.includes(key.text)) {
-    return Infinity;
+/** Classifies the occurrence of `key` at `offset` as 'exact', 'prefix', 'infix' or 'none'. */
+function classifyMatch(text, offset, key) {
+  const previous = text[offset - 1];
+  if (!isSeparator(previous) && !WORD_BOUNDARIES.includes(previous)) {
+    return key.length >= MIN_INFIX_LENGTH ? 'infix' : 'none';
   }
-  if (hasMeaning(field, key)) {
-    return isChosenLanguage ? RANK.exactMeaning : RANK.exactOtherMeaning;
-  }
-  if (hasPrefix(field, key)) {
-    return isChosenLanguage ? RANK.meaningPrefix : RANK.otherMeaningPrefix;
-  }
-  if (key.text.length >= MIN_INFIX_LENGTH) {
-    return isChosenLanguage ? RANK.meaningInfix : RANK.otherMeaningInfix;
-  }
-  return Infinity;
-}
-
-function matchRomansh(entry, key, spelling) {
-  const { headword, forms, phrases } = getEntryFields(entry);
-  if (headword === key.text) {
-    const hasSameAccents = spelling.endsWith(entry.word.headword.toLowerCase());
-    return { field: 'headword', rank: hasSameAccents ? RANK.exactSpelling : RANK.exactHeadword };
-  }
-  if (hasTerm(forms, key)) {
-    return { field: 'form', rank: RANK.exactForm };
-  }
-  if (hasTerm(phrases, key)) {
-    return { field: 'phrase', rank: RANK.exactSpelling };
-  }
-  if (headword.startsWith(key.text)) {
-    return { field: 'headword', rank: RANK.headwordPrefix };
-  }
-  if (forms.includes(key.prefixes[0])) {
-    return { field: 'form', rank: RANK.formPrefix };
-  }
-  return { field: 'phrase', rank: hasPrefix(phrases, key) ? RANK.formPrefix : Infinity };
-}
-
-function matchEntry(entry, key, spelling, chosenLanguage) {
-  let { field, rank } = matchRomansh(entry, key, spelling);
-  let language = null;
-
-  getEntryFields(entry).meanings.forEach((meanings, index) => {
-    const meaningRank = rankMeanings(meanings, key, LANGUAGES[index] === chosenLanguage);
-    if (meaningRank < rank) {
-      field = 'meaning';
-      rank = meaningRank;
-      language = LANGUAGES[index];
-    }
-  });
-  return { word: entry.word, key: key.text, field, language, rank };
+  const markerOffset = offset - INFINITIVE_MARKER.length;
+  const termOffset = text.startsWith(INFINITIVE_MARKER, markerOffset) ? markerOffset : offset;
+  return isSeparator(text[termOffset - 1]) && isSeparator(text[offset + key.length])
+    ? 'exact'
+    : 'prefix';
 }
 
 /**
@@ -110,21 +57,32 @@ function matchEntry(entry, key, spelling, chosenLanguage) {
  * `{ word, key, field, language }`; `language` is set when `field` is 'meaning'.
  */
 export function searchWords(index, query, chosenLanguage) {
-  const keys = listKeys(index, query);
   const spelling = normalizeText(query);
-  const hitsByRank = Object.values(RANK).map(() => []);
+  const bestHits = new Array(index.words.length).fill(null);
 
-  for (const entry of index.entries) {
-    let bestHit = null;
-    for (const key of keys) {
-      if (entry.text.includes(key.text)) {
-        const hit = matchEntry(entry, key, spelling, chosenLanguage);
-        bestHit = hit.rank < (bestHit?.rank ?? Infinity) ? hit : bestHit;
-      }
-    }
-    if (bestHit) {
-      hitsByRank[bestHit.rank].push(bestHit);
+  for (const key of listKeys(index, query)) {
+    for (const column of index.columns) {
+      const { field, language, text } = column;
+      const ranks = RANKS[language && language !== chosenLanguage ? 'otherMeaning' : field];
+
+      scanColumn(column, key, (entryIndex, offset) => {
+        const rank = ranks[classifyMatch(text, offset, key)];
+        if (rank && rank < (bestHits[entryIndex]?.rank ?? Infinity)) {
+          const word = index.words[entryIndex];
+          const hasSameAccents =
+            rank === RANKS.headword.exact && spelling.endsWith(word.headword.toLowerCase());
+          bestHits[entryIndex] = {
+            word,
+            key,
+            field,
+            language,
+            rank: hasSameAccents ? SAME_ACCENTS_RANK : rank,
+          };
+        }
+      });
     }
   }
-  return [].concat(...hitsByRank);
+
+  // The sort is stable.
+  return bestHits.filter(Boolean).sort((first, second) => first.rank - second.rank);
 }

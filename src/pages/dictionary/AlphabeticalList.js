@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { FlatList } from 'react-native';
 
 import { KEYBOARD_SCROLL_PROPS } from '../../components/page/scrollProps';
@@ -19,6 +19,10 @@ const AlphabeticalList = () => {
   const columnStyle = useColumnStyle();
   // A jump remounts the list at its target, which draws the rows without a blank frame.
   const [jump, setJump] = useState({ count: 0, index: 0 });
+  const jumpToIndex = useCallback(
+    (index) => setJump(({ count }) => ({ count: count + 1, index })),
+    [],
+  );
 
   const cardHeight =
     getLineHeight('subtitle', fontScale) + getLineHeight('small', fontScale) + ROW_INSET;
@@ -28,7 +32,7 @@ const AlphabeticalList = () => {
 
   return (
     <>
-      <LetterIndex onSelect={(index) => setJump({ count: jump.count + 1, index })} />
+      <LetterIndex onSelect={jumpToIndex} />
       <FlatList
         key={jump.count}
         data={WORD_IDS}
@@ -49,4 +53,4 @@ const AlphabeticalList = () => {
   );
 };
 
-export default AlphabeticalList;
+export default memo(AlphabeticalList);

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import BarAction from '../../components/page/BarAction';
@@ -18,6 +18,8 @@ const DictionaryPage = ({ navigation, route }) => {
   const [input, setInput] = useState({ linkedQuery, query: linkedQuery });
   // A new link replaces whatever was typed.
   const query = input.linkedQuery === linkedQuery ? input.query : linkedQuery;
+  // The field echoes a key at once, and the list follows.
+  const listedQuery = useDeferredValue(query);
 
   useEffect(() => {
     const timer = setTimeout(getSearchIndex, INDEX_WARMUP_DELAY_MS);
@@ -36,7 +38,7 @@ const DictionaryPage = ({ navigation, route }) => {
     <PageFrame title={strings.tabs.Dictionary} tab="Dictionary" action={readerAction}>
       <SearchField query={query} onChange={(text) => setInput({ linkedQuery, query: text })} />
       <View style={styles.list}>
-        {query.trim() === '' ? <AlphabeticalList /> : <SearchResults query={query} />}
+        {listedQuery.trim() === '' ? <AlphabeticalList /> : <SearchResults query={listedQuery} />}
       </View>
     </PageFrame>
   );

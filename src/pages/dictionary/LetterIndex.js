@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/AppText';
@@ -40,4 +41,4 @@ const styles = StyleSheet.create({
   letter: { alignItems: 'center', justifyContent: 'center' },
 });
 
-export default LetterIndex;
+export default memo(LetterIndex);

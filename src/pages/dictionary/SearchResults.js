@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 
 import AppText from '../../components/AppText';
 import EmptyState from '../../components/EmptyState';
@@ -7,6 +7,10 @@ import { searchCourse, suggestSpellings } from '../../course/search/searchCourse
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLanguage, useStrings } from '../../strings/useStrings';
 import SearchResultRow from './SearchResultRow';
+
+// While the learner types, only the rows above the keyboard are drawn.
+const TYPING_ROW_COUNT = 6;
+const TYPING_PAUSE_MS = 400;
 
 const renderItem = ({ item }) => <SearchResultRow hit={item} />;
 
@@ -17,34 +21,48 @@ const SearchResults = ({ query }) => {
   const strings = useStrings().dictionary;
   const language = useLanguage();
   const listRef = useRef(null);
+  const hasScrolledRef = useRef(false);
+  const [settledQuery, setSettledQuery] = useState(null);
+
   const hits = searchCourse(query, language);
-  const suggestions = hits.length === 0 ? suggestSpellings(query, language) : [];
-  useAnnouncement(hits.length > 0 ? strings.hitCount(hits.length) : strings.noEntry);
+  const rows = hits.length > 0 ? hits : suggestSpellings(query, language);
+  const summary = hits.length > 0 ? strings.hitCount(hits.length) : strings.noEntry;
+  const isSettled = settledQuery === query;
+  useAnnouncement(isSettled && summary);
 
   useEffect(() => {
-    listRef.current.scrollToOffset({ offset: 0, animated: false });
+    if (hasScrolledRef.current) {
+      listRef.current.scrollToOffset({ offset: 0, animated: false });
+    }
+    const timer = setTimeout(() => setSettledQuery(query), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
   }, [query]);
+
+  const trackScroll = (event) => {
+    hasScrolledRef.current = event.nativeEvent.contentOffset.y > 0;
+  };
 
   const header =
     hits.length > 0 ? (
       <AppText variant="chip" color="muted">
-        {strings.hitCount(hits.length)}
+        {summary}
       </AppText>
     ) : (
       <EmptyState
-        title={strings.noEntry}
-        message={suggestions.length > 0 ? strings.nearSpellings : strings.noEntryHint}
+        title={summary}
+        message={rows.length > 0 ? strings.nearSpellings : strings.noEntryHint}
       />
     );
 
   return (
     <PageList
       ref={listRef}
+      testID={`results-${query}`}
       header={header}
-      data={hits.length > 0 ? hits : suggestions}
+      data={isSettled ? rows : rows.slice(0, TYPING_ROW_COUNT)}
       keyExtractor={getKey}
       renderItem={renderItem}
-      initialNumToRender={6}
+      onScroll={trackScroll}
       windowSize={3}
       keyboardDismissMode="on-drag"
       isBelowHeader
@@ -52,4 +70,4 @@ const SearchResults = ({ query }) => {
   );
 };
 
-export default SearchResults;
+export default memo(SearchResults);

@@ -1,5 +1,6 @@
 import Columns from '../../components/Columns';
 import ContentRow from '../../components/ContentRow';
+import Deferred from '../../components/Deferred';
 import Page from '../../components/page/Page';
 import Section from '../../components/Section';
 import WordCard from '../../components/word/WordCard';
@@ -35,7 +36,9 @@ const WordPage = ({ navigation, route }) => {
           onPress={() => navigation.navigate('Lesson', { id: lesson.id }, { pop: true })}
         />
       </Section>
-      <FormTables word={word} />
+      <Deferred>
+        <FormTables word={word} />
+      </Deferred>
     </>
   );
 

@@ -15,12 +15,12 @@ import { getStrings } from '../../strings/getStrings';
 import { LanguageContext } from '../../strings/useStrings';
 
 const FirstRunPage = () => {
-  const { deviceLanguages } = useServices();
+  const { listDeviceLanguages } = useServices();
   const { completeFirstRun } = useActions();
   const [step, setStep] = useState('language');
   const [dailyGoal, setDailyGoal] = useState(DAILY_GOALS[0]);
   const [metaLang, setMetaLang] = useState(
-    deviceLanguages.find((language) => LANGUAGES.includes(language)) ?? LANGUAGES[0],
+    () => listDeviceLanguages().find((language) => LANGUAGES.includes(language)) ?? LANGUAGES[0],
   );
   const strings = getStrings(metaLang);
   const isGoalStep = step === 'goal';

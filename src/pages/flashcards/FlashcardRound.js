@@ -33,7 +33,6 @@ const FlashcardRound = ({ onNextRound }) => {
       }
     >
       <Flashcard
-        key={round.turnIndex}
         word={word}
         isTurned={round.isTurned}
         onTurn={round.turnCard}

@@ -18,13 +18,13 @@ const SwipeArea = ({ isEnabled, viewportHeight, onGrade, children }) => {
   const [pendingGrade, setPendingGrade] = useState(null);
   const isScrollable = height > viewportHeight;
 
-  const resetOffset = () => {
+  const resetOffset = ({ isAnimated }) => {
     const toValue = { x: 0, y: 0 };
     setPendingGrade(null);
-    if (isMotionReduced) {
-      offset.setValue(toValue);
-    } else {
+    if (isAnimated) {
       Animated.spring(offset, { toValue, useNativeDriver: USE_NATIVE_DRIVER }).start();
+    } else {
+      offset.setValue(toValue);
     }
   };
 
@@ -38,7 +38,10 @@ const SwipeArea = ({ isEnabled, viewportHeight, onGrade, children }) => {
     })
     .onEnd((event, wasCompleted) => {
       const grade = wasCompleted && getSwipeGrade(event);
-      return grade ? onGrade(grade) : resetOffset();
+      resetOffset({ isAnimated: !grade && !isMotionReduced });
+      if (grade) {
+        onGrade(grade);
+      }
     });
   if (isScrollable) {
     pan.activeOffsetX(ACTIVATION_OFFSETS).failOffsetY(ACTIVATION_OFFSETS);

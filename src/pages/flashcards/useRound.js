@@ -11,7 +11,7 @@ export function useRound() {
   const store = useProgressStore();
   const actions = useActions();
   const [initialQueue] = useState(() => createRoundQueue(listDueCards(store.getState(), outline)));
-  const [round, setRound] = useState({ queue: initialQueue, xp: 0, turnIndex: 0, previous: null });
+  const [round, setRound] = useState({ queue: initialQueue, xp: 0, previous: null });
   // Two taps can arrive before the next render; only the first may act on `round`.
   const latestRoundRef = useRef(round);
 
@@ -30,7 +30,6 @@ export function useRound() {
       return {
         queue: advanceRoundQueue(round.queue, grade),
         xp: round.xp + (receipt?.xp ?? 0),
-        turnIndex: round.turnIndex + 1,
         previous: round,
         receipt,
       };
@@ -48,7 +47,6 @@ export function useRound() {
     current: round.queue[0],
     cardCount: initialQueue.length,
     doneCount: initialQueue.length - round.queue.length,
-    turnIndex: round.turnIndex,
     xp: round.xp,
     isTurned: Boolean(round.isTurned),
     canUndo: round.previous !== null,

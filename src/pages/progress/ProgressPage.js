@@ -1,6 +1,7 @@
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Columns from '../../components/Columns';
+import Deferred from '../../components/Deferred';
 import Page from '../../components/page/Page';
 import ProgressBar from '../../components/ProgressBar';
 import Section from '../../components/Section';
@@ -53,7 +54,7 @@ const ProgressPage = () => {
 
   return (
     <Page title={strings.title} hasColumns>
-      <Columns left={deckSections} right={calendarSection} />
+      <Columns left={deckSections} right={<Deferred>{calendarSection}</Deferred>} />
     </Page>
   );
 };

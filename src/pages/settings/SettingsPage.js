@@ -1,5 +1,6 @@
 import ChoiceGroup from '../../components/ChoiceGroup';
 import Columns from '../../components/Columns';
+import Deferred from '../../components/Deferred';
 import GoalChoice from '../../components/GoalChoice';
 import LanguageChoice from '../../components/LanguageChoice';
 import LinkRow from '../../components/LinkRow';
@@ -77,7 +78,7 @@ const SettingsPage = ({ navigation }) => {
 
   return (
     <Page title={strings.settings.title} hasColumns>
-      <Columns left={preferences} right={data} />
+      <Columns left={preferences} right={<Deferred>{data}</Deferred>} />
     </Page>
   );
 };
