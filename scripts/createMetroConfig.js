@@ -5,7 +5,7 @@ const path = require('node:path');
 function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   config.watchFolders = [path.dirname(__dirname)];
-  // Inline requires defer each module, course data included, until its first use.
+  // Inline requires defer a module with named exports until its first use.
   config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: true, inlineRequires: true },
   });

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Touchable from '../../src/components/Touchable';
 import { createThemedStyleSheet } from '../../src/theme/theme';
-import DevPanelModal from './DevPanelModal';
+import { DevPanelModal } from './DevPanelModal';
 
 /** A small handle at the top center of the bar, where no screen has a control. */
 const DevPanel = (modalProps) => {

@@ -20,7 +20,8 @@ const CONTROLS = [
   { name: 'writes', label: 'Writes', values: ['succeed', 'fail'] },
 ];
 
-const DevPanelModal = ({ controls, onLoadSample, onClose }) => {
+// A named export, so that Metro defers this module until the panel opens.
+export const DevPanelModal = ({ controls, onLoadSample, onClose }) => {
   const { clock } = useServices();
   const { refreshToday } = useActions();
   const today = useProgress((state) => state.today);
@@ -75,5 +76,3 @@ const DevPanelModal = ({ controls, onLoadSample, onClose }) => {
     </ModalShell>
   );
 };
-
-export default DevPanelModal;

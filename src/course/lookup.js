@@ -6,7 +6,7 @@ import { normalizeText, splitWords } from './text';
 import { listWordForms } from './wordForms';
 import { listWords } from './words';
 
-const getWordsByForm = memoize(() => {
+export const getWordsByForm = memoize(() => {
   const wordsByForm = new Map();
   for (const word of listWords()) {
     for (const form of listWordForms(word)) {

@@ -1,16 +1,14 @@
-import { useDeferredValue, useEffect, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import BarAction from '../../components/page/BarAction';
 import PageFrame from '../../components/page/PageFrame';
 import { getSearchIndex } from '../../course/search/searchCourse';
+import { useWarmUp } from '../../hooks/useWarmUp';
 import { useStrings } from '../../strings/useStrings';
 import AlphabeticalList from './AlphabeticalList';
 import SearchField from './SearchField';
 import SearchResults from './SearchResults';
-
-// After the first paint, and before the learner can reach the keyboard.
-const INDEX_WARMUP_DELAY_MS = 150;
 
 const DictionaryPage = ({ navigation, route }) => {
   const strings = useStrings();
@@ -21,10 +19,7 @@ const DictionaryPage = ({ navigation, route }) => {
   // The field echoes a key at once, and the list follows.
   const listedQuery = useDeferredValue(query);
 
-  useEffect(() => {
-    const timer = setTimeout(getSearchIndex, INDEX_WARMUP_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  useWarmUp(getSearchIndex);
 
   const readerAction = (
     <BarAction

@@ -7,6 +7,8 @@ import PageList from '../../components/page/PageList';
 import TextField from '../../components/TextField';
 import { buildGlossary, MAX_TEXT_LENGTH } from '../../course/glossary';
 import { useProgress } from '../../hooks/useProgress';
+import { getWordsByForm } from '../../course/lookup';
+import { useWarmUp } from '../../hooks/useWarmUp';
 import { useStrings } from '../../strings/useStrings';
 import GlossaryRow from './GlossaryRow';
 import GlossarySummary from './GlossarySummary';
@@ -21,6 +23,7 @@ const ReaderPage = () => {
   const [text, setText] = useState('');
   const analyzedText = useDeferredValue(text);
   const isTooLong = analyzedText.length > MAX_TEXT_LENGTH;
+  useWarmUp(getWordsByForm);
 
   const glossary = useMemo(
     () => buildGlossary(isTooLong ? '' : analyzedText, (wordId) => cards.has(wordId)),

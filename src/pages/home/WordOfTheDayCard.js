@@ -3,11 +3,11 @@ import { StyleSheet } from 'react-native';
 
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
+import Headword from '../../components/word/Headword';
 import { formatMeanings } from '../../course/meanings';
 import { outline } from '../../course/outline';
 import { formatPronunciation } from '../../course/sounds';
 import { getWord } from '../../course/words';
-import Headword from '../../components/word/Headword';
 import { listWordsOfTheDay } from '../../rules/wordOfTheDay';
 import { useLanguage, useStrings } from '../../strings/useStrings';
 

@@ -5,6 +5,8 @@ import PageFrame from '../../components/page/PageFrame';
 import { useColumnStyle } from '../../components/page/useColumnStyle';
 import ProgressBar from '../../components/ProgressBar';
 import ReportAction from '../../modals/report/ReportAction';
+import { getWordsByForm } from '../../course/lookup';
+import { useWarmUp } from '../../hooks/useWarmUp';
 import { useStrings } from '../../strings/useStrings';
 import { MIN_TARGET_SIZE } from '../../theme/metrics';
 
@@ -24,6 +26,7 @@ const SessionFrame = ({
 }) => {
   const strings = useStrings().session;
   const columnStyle = useColumnStyle(hasColumns);
+  useWarmUp(getWordsByForm);
 
   return (
     <PageFrame title={title} exit="close" action={<ReportAction {...report} />} footer={footer}>

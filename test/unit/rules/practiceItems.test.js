@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { findSentenceToken, hasIrregularPlural } from '../../../src/course/grammar';
 import { LANGUAGES } from '../../../src/course/languages';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { outline } from '../../../src/course/outline';
 import { getWord, WORD_IDS } from '../../../src/course/words';
