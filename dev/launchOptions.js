@@ -1,9 +1,13 @@
 import { Platform } from 'react-native';
 
+import { LANGUAGES } from '../src/course/languages';
+import { THEMES } from '../src/progress/validators';
+import { SAMPLE_LEARNER_NAMES } from './sampleLearners';
+
 const ALLOWED_VALUES = {
-  learner: ['new', 'basics', 'veteran'],
-  lang: ['en', 'de', 'it', 'fr'],
-  theme: ['system', 'light', 'dark'],
+  learner: SAMPLE_LEARNER_NAMES,
+  lang: LANGUAGES,
+  theme: THEMES,
   premium: ['0', '1'],
 };
 

@@ -108,6 +108,7 @@ export class AppDriver {
     const { finish, next } = this.strings.common;
     while (!(await shouldStop())) {
       await this.answerExercise();
+      await this.getButton(next).or(this.getButton(finish)).waitFor();
       const isLastStep = await this.getButton(finish).isVisible();
       await this.pressButton(isLastStep ? finish : next);
       if (isLastStep) {

@@ -6,7 +6,7 @@ const Row = ({ isSpread = false, style, ...viewProps }) => (
 );
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  row: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: 8, maxWidth: '100%' },
   spread: { justifyContent: 'space-between' },
 });
 

@@ -1,10 +1,11 @@
 // Shape checks for stored and imported records. Each accepts any JSON value.
 
+import { LANGUAGES } from '../course/languages.js';
 import { MAX_EASE, MAX_INTERVAL_DAYS, MIN_EASE } from '../rules/schedule.js';
 import { DAILY_GOALS } from '../rules/xp.js';
 
-const META_LANGUAGES = ['en', 'de', 'it', 'fr'];
-const THEMES = ['system', 'light', 'dark'];
+export const THEMES = ['system', 'light', 'dark'];
+
 const MAIL_FIELDS = ['host', 'port', 'user', 'fromAddress', 'editorAddress'];
 const REPORT_STATUSES = ['outbox', 'sent'];
 const LOCAL_DATE_PATTERN = /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])$/;
@@ -26,7 +27,7 @@ export function isTimestamp(value) {
 export function isSettings(settings) {
   return (
     isBoolean(settings?.isFirstRunDone) &&
-    META_LANGUAGES.includes(settings.metaLang) &&
+    LANGUAGES.includes(settings.metaLang) &&
     DAILY_GOALS.includes(settings.dailyGoal) &&
     isBoolean(settings.streakEnabled) &&
     THEMES.includes(settings.theme) &&

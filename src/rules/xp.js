@@ -2,9 +2,9 @@ import { getCreditedDay } from './dayRecords.js';
 
 export const DAILY_GOALS = [50, 100, 200];
 export const LESSON_XP = 50;
-export const LESSON_REPEAT_XP = 25;
-export const DIALOGUE_XP = 30;
-export const DIALOGUE_REPEAT_XP = 15;
+const LESSON_REPEAT_XP = 25;
+const DIALOGUE_XP = 30;
+const DIALOGUE_REPEAT_XP = 15;
 export const PRACTICE_XP = 20;
 export const REVIEW_XP = 2;
 export const DAILY_REVIEW_XP_CAP = 40;

@@ -26,7 +26,7 @@ const Exercise = ({ item, result, onAnswer }) => {
       <AppText testID={`task-${item.task}`} color="muted" isCentered>
         {strings.instructions[item.task]}
       </AppText>
-      {!isMatching && <ExercisePrompt item={item} isAnswered={Boolean(result)} />}
+      {!isMatching && <ExercisePrompt item={item} result={result} />}
       <AnswerArea item={item} result={result} onAnswer={onAnswer} />
       {result && (
         <Notice

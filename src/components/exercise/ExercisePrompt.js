@@ -12,11 +12,12 @@ import WordSentence from '../word/WordSentence';
 
 const GAP = '_____';
 
-/** The question card. Until `isAnswered`, nothing on it reveals the answer or can be looked up. */
-const ExercisePrompt = ({ item, isAnswered }) => {
+/** The question card. Until it has a `result`, nothing on it reveals the answer or can be looked up. */
+const ExercisePrompt = ({ item, result }) => {
   const strings = useStrings().exercise;
   const language = useLanguage();
   const { task, word } = item;
+  const isAnswered = Boolean(result);
 
   const renderGap = (before, after, variant) => (
     <AppText
@@ -44,14 +45,14 @@ const ExercisePrompt = ({ item, isAnswered }) => {
 
   return (
     <Card testID="prompt">
-      {task === 'chooseMeaning' && <WordHeading word={word} />}
+      {task === 'chooseMeaning' && <WordHeading word={word} hasWordClass={isAnswered} />}
       {(task === 'chooseWord' || task === 'typeWord') && (
         <>
           <WordMeaning word={word} variant="title" />
           <WordClass word={word} />
         </>
       )}
-      {(task === 'typePlural' || (task === 'typeWord' && isAnswered)) && (
+      {(task === 'typePlural' || (task === 'typeWord' && result?.verdict === 'right')) && (
         <Headword text={word.headword} />
       )}
       {task === 'chooseArticle' && renderGap('', ` ${word.headword}`, 'title')}

@@ -4,11 +4,11 @@ import Headword from './Headword';
 import Pronunciation from './Pronunciation';
 import WordClass from './WordClass';
 
-const WordHeading = ({ word }) => (
+const WordHeading = ({ word, hasWordClass = true }) => (
   <View>
     <Headword text={word.headword} />
     <Pronunciation word={word} />
-    <WordClass word={word} hasPlural />
+    {hasWordClass && <WordClass word={word} hasPlural />}
   </View>
 );
 

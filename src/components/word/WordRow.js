@@ -6,6 +6,7 @@ import { formatPronunciation } from '../../course/sounds';
 import { useLanguage } from '../../strings/useStrings';
 import AppText from '../AppText';
 import Card from '../Card';
+import Row from '../Row';
 
 export const WORD_ROW_PADDING = 10;
 
@@ -26,10 +27,12 @@ const WordRow = ({ word, caption, hasPronunciation = true, lineLimit, style, chi
           {caption}
         </AppText>
       )}
-      <AppText lang="rm" variant="subtitle" numberOfLines={lineLimit}>
-        {word.headword}
-        {hasPronunciation && <AppText color="accent">{`  ${formatPronunciation(word)}`}</AppText>}
-      </AppText>
+      <Row style={styles.heading}>
+        <AppText lang="rm" variant="subtitle" numberOfLines={lineLimit}>
+          {word.headword}
+        </AppText>
+        {hasPronunciation && <AppText color="accent">{formatPronunciation(word)}</AppText>}
+      </Row>
       <AppText variant="small" color="heading" numberOfLines={lineLimit}>
         {formatMeanings(word, language)}
       </AppText>
@@ -39,6 +42,7 @@ const WordRow = ({ word, caption, hasPronunciation = true, lineLimit, style, chi
 };
 
 const styles = StyleSheet.create({
+  heading: { alignItems: 'baseline', rowGap: 0 },
   row: { gap: 0, paddingHorizontal: 14, paddingVertical: WORD_ROW_PADDING },
 });
 

@@ -51,7 +51,7 @@ const FirstRunPage = () => {
         onExit={() => setStep('language')}
         footer={footer}
       >
-        <Panorama />
+        {!isGoalStep && <Panorama />}
         <AppText role="heading" aria-level={2} variant="title" color="heading" isCentered>
           {strings.firstRun[step].heading}
         </AppText>

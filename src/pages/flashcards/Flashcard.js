@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import AppText from '../../components/AppText';
 import PageScroll from '../../components/page/PageScroll';
 import Headword from '../../components/word/Headword';
+import WordClass from '../../components/word/WordClass';
 import WordDetails from '../../components/word/WordDetails';
 import WordHeading from '../../components/word/WordHeading';
 import { formatMeanings } from '../../course/meanings';
@@ -18,7 +19,7 @@ import SwipeArea from './SwipeArea';
 const Flashcard = ({ word, isTurned, onTurn, onGrade }) => {
   const strings = useStrings().flashcards;
   const language = useLanguage();
-  const { isWide } = useLayout();
+  const { isCramped, isWide } = useLayout();
   const [viewportHeight, setViewportHeight] = useState(Infinity);
   useAnnouncement(isTurned && formatMeanings(word, language));
 
@@ -28,9 +29,17 @@ const Flashcard = ({ word, isTurned, onTurn, onGrade }) => {
     </CardFace>
   );
 
-  const question = isTurned ? <WordHeading word={word} /> : <Headword text={word.headword} />;
+  // With enlarged text the word class moves down, so that the meaning is in view.
+  const question = isTurned ? (
+    <WordHeading word={word} hasWordClass={!isCramped} />
+  ) : (
+    <Headword text={word.headword} />
+  );
   const answer = isTurned ? (
-    <WordDetails word={word} hasPhrases={isWide} />
+    <>
+      <WordDetails word={word} hasPhrases={isWide} />
+      {isCramped && <WordClass word={word} hasPlural />}
+    </>
   ) : (
     <AppText variant="small" color="muted" isCentered>
       {strings.turnHint}

@@ -1,4 +1,4 @@
-export const SWIPE_DISTANCE = 80;
+const SWIPE_DISTANCE = 80;
 
 export const SWIPE_ICONS = {
   again: 'arrow-back',

@@ -39,7 +39,7 @@ const useStyles = createThemedStyleSheet((colors) => ({
     gap: 2,
     marginLeft: 6,
     paddingBottom: 28,
-    paddingLeft: 20,
+    paddingLeft: 16,
   },
   dot: {
     backgroundColor: colors.accent,

@@ -24,7 +24,8 @@ const RoutePage = () => {
 
   const currentChapter = getCurrentChapter(progress, outline);
   const reachedLevel = getCurrentLesson(progress, outline) ? currentChapter.order : PEAK_LEVEL;
-  const bandSize = { width, height: Math.round(BAND_HEIGHT * Math.max(1, fontScale)) };
+  // A label grows faster than its text, since larger text also wraps onto more lines.
+  const bandSize = { width, height: Math.round(BAND_HEIGHT * Math.max(1, fontScale) ** 1.6) };
   const visibleBandCount = Math.ceil(
     (height - BARS_HEIGHT - insets.top - insets.bottom) / bandSize.height,
   );

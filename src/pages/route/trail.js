@@ -2,7 +2,7 @@
 // band's `level` is 0 on the valley floor, the chapter's order above it, and PEAK_LEVEL in the sky.
 // Coordinates are local to a band of `{ width, height }`.
 
-export const SUMMIT_LEVEL = 17;
+const SUMMIT_LEVEL = 17;
 export const PEAK_LEVEL = SUMMIT_LEVEL + 1;
 /** The y of a stage, and of the peak, as a fraction of the band's height. */
 export const STAGE_Y = 0.42;

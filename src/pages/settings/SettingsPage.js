@@ -7,14 +7,13 @@ import LinkRow from '../../components/LinkRow';
 import Page from '../../components/page/Page';
 import Section from '../../components/Section';
 import { useActions, useProgress } from '../../hooks/useProgress';
+import { THEMES } from '../../progress/validators';
 import { listOutboxReports } from '../../reports/createReportSender';
 import { useStrings } from '../../strings/useStrings';
 import BackupSection from './BackupSection';
 import PremiumSection from './PremiumSection';
 import ResetButton from './ResetButton';
 import StreakSwitch from './StreakSwitch';
-
-const THEMES = ['system', 'light', 'dark'];
 
 const SettingsPage = ({ navigation }) => {
   const strings = useStrings();

@@ -20,10 +20,16 @@ function fitsPrompt(candidate, word, language) {
   );
 }
 
+/** A noun's variants include plurals, which end in -s. A verb's variants are conjugated forms. */
+function listVariants(word, { isPlural }) {
+  const variants = word.pos === 'verb' ? [] : [word.forms.variant ?? []].flat();
+  return variants.filter((variant) => word.pos !== 'noun' || variant.endsWith('s') === isPlural);
+}
+
 function listWordAnswers(word, language) {
   const article = word.pluralOnly ? PLURAL_ARTICLES[word.gender] : getSingularArticle(word);
-  // A verb's variants are conjugated forms. An English prompt such as "teacher" names no gender.
-  const variants = word.pos === 'verb' ? [] : [word.forms.variant ?? []].flat();
+  const variants = listVariants(word, { isPlural: word.pluralOnly });
+  // An English prompt such as "teacher" names no gender.
   const feminine = word.pos === 'noun' && language === 'en' && !word.hint && word.forms.feminine;
   return [word.headword, article && joinWords([article, word.headword]), ...variants, feminine]
     .flat()
@@ -32,7 +38,8 @@ function listWordAnswers(word, language) {
 
 function listAcceptedAnswers({ task, word }, taughtWords, language) {
   if (task === 'typePlural') {
-    return [word.plural, joinWords([PLURAL_ARTICLES[word.gender], word.plural])];
+    const plurals = [word.plural, ...listVariants(word, { isPlural: true })];
+    return plurals.flatMap((plural) => [plural, joinWords([PLURAL_ARTICLES[word.gender], plural])]);
   }
   return taughtWords
     .filter((candidate) => fitsPrompt(candidate, word, language))

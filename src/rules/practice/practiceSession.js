@@ -20,7 +20,7 @@ const SESSION_KINDS = [...BASE_KINDS, ...BASE_KINDS, 'choice', 'gap'];
 const DISTRACTOR_POOL_SIZE = 40;
 const GRAMMAR_ITEM_PROBABILITY = 0.4;
 
-export const PRACTICE_ITEM_COUNT = SESSION_KINDS.length;
+const PRACTICE_ITEM_COUNT = SESSION_KINDS.length;
 
 const ITEM_FACTORIES = {
   matching: createMatchingItem,

@@ -60,6 +60,14 @@ test('a word that the hint rules out is wrong', () => {
   expect(judgeAnswer('ti', 'vus')).toBe('wrong');
 });
 
+test('a second plural is right when the plural is asked', () => {
+  expect(judgeTypedAnswer(createPluralItem(getWord('matta')), 'mattas', CONTEXT)).toBe('right');
+});
+
+test('a second plural is wrong when the singular is asked', () => {
+  expect(judgeAnswer('matta', 'mattas')).toBe('wrong');
+});
+
 test.each(['iev', 'ievs'])('%s is not the plural of iev', (text) => {
   expect(judgeTypedAnswer(createPluralItem(getWord('iev')), text, CONTEXT)).toBe('wrong');
 });
