@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
 import { useLanguage } from '../strings/useStrings';
@@ -31,4 +32,4 @@ const styles = StyleSheet.create({
   centered: { textAlign: 'center' },
 });
 
-export default AppText;
+export default memo(AppText);

@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 
 import { useColors } from '../theme/theme';
 
@@ -7,4 +8,4 @@ const Icon = ({ name, size = 22, color = 'heading' }) => (
   <Ionicons aria-hidden name={name} size={size} color={useColors()[color]} />
 );
 
-export default Icon;
+export default memo(Icon);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text } from 'react-native';
 
 import { isAffix, splitMarkup } from '../course/text';
@@ -30,4 +31,4 @@ const useStyles = createThemedStyleSheet((colors) => ({
   link: { color: colors.link },
 }));
 
-export default Prose;
+export default memo(Prose);
