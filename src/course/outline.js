@@ -1,4 +1,5 @@
 import packedOutline from '../../assets/course/packed/outline.json';
 import { createOutline } from './createOutline';
+import { unpackValue } from './records';
 
-export const outline = createOutline(JSON.parse(packedOutline.value));
+export const outline = createOutline(unpackValue(packedOutline.value));

@@ -1,55 +1,16 @@
-// The app imports the course as JSON strings and parses each one on first use. The strings are
-// ASCII because Hermes stores any other string at two bytes a character.
+// The app imports each course record as encoded JSON text. One character of it stands for one entry
+// of a shared table of text fragments, which more than halves the course's size in the bundle.
 
-const WORD_FIELDS = [
-  'id',
-  'headword',
-  'gender',
-  'plural',
-  'pluralOnly',
-  'pos',
-  'pronunciation',
-  'auxiliary',
-  'forms',
-  'irregularForms',
-  'meanings',
-  'hint',
-  'synonyms',
-  'sentence',
-  'sentenceForm',
-  'sentenceMeanings',
-  'irregularNote',
-  'phrases',
-  'lessonId',
-];
+/** The code of fragment 0. The 20,992 codes from here are letters, which no tool alters. */
+export const FIRST_FRAGMENT_CODE = 0x4e00;
 
-export function packValue(value) {
-  return JSON.stringify(value).replace(
-    /[\u0080-\uffff]/g,
-    (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
-  );
-}
+/** Joins the stored table. JSON.stringify never writes this character. */
+export const FRAGMENT_SEPARATOR = '\n';
 
-export function packWord(word) {
-  return packValue(WORD_FIELDS.map((field) => word[field]));
-}
-
-export function unpackWord(packedWord) {
-  const values = JSON.parse(packedWord);
-  const word = {};
-  WORD_FIELDS.forEach((field, index) => {
-    word[field] = values[index];
-  });
-  return word;
-}
-
-/** Returns `getRecord(id)` over a packed table. An unknown `id` yields undefined. */
-export function createRecordReader({ ids, records }, unpackRecord = JSON.parse) {
-  const indexById = new Map(ids.map((id, index) => [id, index]));
-  const cache = new Array(ids.length);
-
-  return (id) => {
-    const index = indexById.get(id);
-    return index === undefined ? undefined : (cache[index] ??= unpackRecord(records[index]));
-  };
+export function decodeText(encodedText, fragments) {
+  const parts = new Array(encodedText.length);
+  for (let offset = 0; offset < parts.length; offset += 1) {
+    parts[offset] = fragments[encodedText.charCodeAt(offset) - FIRST_FRAGMENT_CODE];
+  }
+  return parts.join('');
 }

@@ -2,10 +2,10 @@ import packedDialogues from '../../assets/course/packed/dialogues.json';
 import packedLanguageSection from '../../assets/course/packed/language.json';
 import packedNotes from '../../assets/course/packed/notes.json';
 import { memoize } from './memoize';
-import { createRecordReader } from './packing';
+import { createRecordReader, unpackValue } from './records';
 
 export const getNote = createRecordReader(packedNotes);
 
 export const getDialogue = createRecordReader(packedDialogues);
 
-export const getLanguageSection = memoize(() => JSON.parse(packedLanguageSection.value));
+export const getLanguageSection = memoize(() => unpackValue(packedLanguageSection.value));
