@@ -32,17 +32,34 @@ export function listBridgedDates(dayRecords, date) {
   return bridgedDates;
 }
 
-/**
- * Returns the streak length in days on `deviceDate`, which may be in the future. Rest days count,
- * recorded or not. The credited day counts once its goal is met and is pending until then.
- */
-export function getStreak(dayRecords, deviceDate) {
-  const creditedDate = getCreditedDate(dayRecords, deviceDate);
-  let pastDayCount = listBridgedDates(dayRecords, creditedDate).length;
-  let date = addDays(creditedDate, -pastDayCount - 1);
-  while (isStreakDay(dayRecords.get(date))) {
-    pastDayCount += 1;
+/** Counts the consecutive streak days that end on `lastDate`, and caches that in `countsByDate`. */
+function countStreakDays(dayRecords, lastDate, countsByDate) {
+  let dayCount = 0;
+  let date = lastDate;
+  while (!countsByDate.has(date) && isStreakDay(dayRecords.get(date))) {
+    dayCount += 1;
     date = addDays(date, -1);
   }
-  return isStreakDay(dayRecords.get(creditedDate)) ? pastDayCount + 1 : pastDayCount;
+  countsByDate.set(lastDate, dayCount + (countsByDate.get(date) ?? 0));
+  return countsByDate.get(lastDate);
+}
+
+/**
+ * Lists the streak length in days on each of `deviceDates`, which may be in the future. Rest days
+ * count, recorded or not. The credited day counts once its goal is met and is pending until then.
+ * Ascending dates share one pass over the history.
+ */
+export function listStreaks(dayRecords, deviceDates) {
+  const countsByDate = new Map();
+  return deviceDates.map((deviceDate) => {
+    const creditedDate = getCreditedDate(dayRecords, deviceDate);
+    const bridgedCount = listBridgedDates(dayRecords, creditedDate).length;
+    const lastRecordedDate = addDays(creditedDate, -bridgedCount - 1);
+    const pastDayCount = bridgedCount + countStreakDays(dayRecords, lastRecordedDate, countsByDate);
+    return isStreakDay(dayRecords.get(creditedDate)) ? pastDayCount + 1 : pastDayCount;
+  });
+}
+
+export function getStreak(dayRecords, deviceDate) {
+  return listStreaks(dayRecords, [deviceDate])[0];
 }

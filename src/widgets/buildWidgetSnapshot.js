@@ -3,7 +3,7 @@ import { outline } from '../course/outline';
 import { formatPronunciation } from '../course/sounds';
 import { getWord } from '../course/words';
 import { addDays } from '../rules/calendar';
-import { getStreak } from '../rules/streak';
+import { listStreaks } from '../rules/streak';
 import { listWordsOfTheDay } from '../rules/wordOfTheDay';
 import { getTodayXp } from '../rules/xp';
 import { getStrings } from '../strings/getStrings';
@@ -20,8 +20,9 @@ export function buildWidgetSnapshot(progress) {
   const dates = Array.from({ length: PAST_DAY_COUNT + 1 + FUTURE_DAY_COUNT }, (_, index) =>
     addDays(progress.today, index - PAST_DAY_COUNT),
   );
+  const streaks = listStreaks(progress.dayRecords, dates);
 
-  const buildDay = ({ date, wordId }) => {
+  const buildDay = ({ date, wordId }, index) => {
     const word = getWord(wordId);
     const xp = getTodayXp({ ...progress, today: date });
     return {
@@ -34,7 +35,7 @@ export function buildWidgetSnapshot(progress) {
       goalFraction: Math.min(1, xp / dailyGoal),
       goalText: `${xp}/${dailyGoal}`,
       goalLabel: strings.goal.ringLabel(xp, dailyGoal),
-      streakText: streakEnabled ? strings.goal.streak(getStreak(progress.dayRecords, date)) : '',
+      streakText: streakEnabled ? strings.goal.streak(streaks[index]) : '',
     };
   };
 
