@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { formatMeanings } from '../../course/meanings';
@@ -46,4 +47,4 @@ const styles = StyleSheet.create({
   row: { gap: 0, paddingHorizontal: 14, paddingVertical: WORD_ROW_PADDING },
 });
 
-export default WordRow;
+export default memo(WordRow);

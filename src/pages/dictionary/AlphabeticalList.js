@@ -1,4 +1,4 @@
-import { memo, useCallback, useState } from 'react';
+import { memo, useCallback, useMemo, useState } from 'react';
 import { FlatList } from 'react-native';
 
 import { KEYBOARD_SCROLL_PROPS } from '../../components/page/scrollProps';
@@ -28,7 +28,7 @@ const AlphabeticalList = () => {
     getLineHeight('subtitle', fontScale) + getLineHeight('small', fontScale) + ROW_INSET;
   const rowHeight = cardHeight + ROW_GAP;
   const visibleRowCount = Math.ceil((height - CHROME_HEIGHT) / rowHeight);
-  const rowStyle = { height: cardHeight, marginBottom: ROW_GAP };
+  const rowStyle = useMemo(() => ({ height: cardHeight, marginBottom: ROW_GAP }), [cardHeight]);
 
   return (
     <>

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { memo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import Icon from '../../components/Icon';
@@ -56,4 +56,4 @@ const styles = StyleSheet.create({
   clearButton: { position: 'absolute', right: 2 },
 });
 
-export default SearchField;
+export default memo(SearchField);

@@ -6,10 +6,12 @@ import PageList from '../../components/page/PageList';
 import { searchCourse, suggestSpellings } from '../../course/search/searchCourse';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLanguage, useStrings } from '../../strings/useStrings';
+import { useLayout } from '../../theme/useLayout';
 import SearchResultRow from './SearchResultRow';
 
 // While the learner types, only the rows above the keyboard are drawn.
-const TYPING_ROW_COUNT = 6;
+const WINDOW_SHARE_ABOVE_KEYBOARD = 0.5;
+const TYPICAL_ROW_HEIGHT = 110;
 const TYPING_PAUSE_MS = 400;
 
 const renderItem = ({ item }) => <SearchResultRow hit={item} />;
@@ -20,6 +22,7 @@ const getKey = (_, index) => String(index);
 const SearchResults = ({ query }) => {
   const strings = useStrings().dictionary;
   const language = useLanguage();
+  const { height } = useLayout();
   const listRef = useRef(null);
   const hasScrolledRef = useRef(false);
   const [settledQuery, setSettledQuery] = useState(null);
@@ -28,6 +31,7 @@ const SearchResults = ({ query }) => {
   const rows = hits.length > 0 ? hits : suggestSpellings(query, language);
   const summary = hits.length > 0 ? strings.hitCount(hits.length) : strings.noEntry;
   const isSettled = settledQuery === query;
+  const typingRowCount = Math.ceil((height * WINDOW_SHARE_ABOVE_KEYBOARD) / TYPICAL_ROW_HEIGHT);
   useAnnouncement(isSettled && summary);
 
   useEffect(() => {
@@ -59,7 +63,7 @@ const SearchResults = ({ query }) => {
       ref={listRef}
       testID={`results-${query}`}
       header={header}
-      data={isSettled ? rows : rows.slice(0, TYPING_ROW_COUNT)}
+      data={isSettled ? rows : rows.slice(0, typingRowCount)}
       keyExtractor={getKey}
       renderItem={renderItem}
       onScroll={trackScroll}
