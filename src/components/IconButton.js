@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import Icon from './Icon';
@@ -13,4 +14,4 @@ const styles = StyleSheet.create({
   button: { alignItems: 'center', justifyContent: 'center' },
 });
 
-export default IconButton;
+export default memo(IconButton);

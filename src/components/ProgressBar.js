@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Animated, View } from 'react-native';
 
 import { useAnimatedTarget } from '../hooks/useMotion';
@@ -34,4 +35,4 @@ const useStyles = createThemedStyleSheet((colors) => ({
   fill: { backgroundColor: colors.meter, flex: 1, transformOrigin: 'left' },
 }));
 
-export default ProgressBar;
+export default memo(ProgressBar);

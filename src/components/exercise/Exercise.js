@@ -1,5 +1,6 @@
 import { useStrings } from '../../strings/useStrings';
 import AppText from '../AppText';
+import Deferred from '../Deferred';
 import Notice from '../Notice';
 import WordCard from '../word/WordCard';
 import ExercisePrompt from './ExercisePrompt';
@@ -35,7 +36,9 @@ const Exercise = ({ item, result, onAnswer }) => {
         />
       )}
       {result?.missedWords.map((word) => (
-        <WordCard key={word.id} testID="explanation" tone="note" word={word} hasPhrases={false} />
+        <Deferred key={word.id}>
+          <WordCard testID="explanation" tone="note" word={word} hasPhrases={false} />
+        </Deferred>
       ))}
     </>
   );

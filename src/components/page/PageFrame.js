@@ -35,7 +35,7 @@ const PageFrame = ({
       icon={EXIT_ICONS[exit]}
       label={strings[exit]}
       color="onBar"
-      onPress={onExit ?? (() => navigation.goBack())}
+      onPress={onExit ?? navigation.goBack}
     />
   );
 

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -74,4 +75,4 @@ const useStyles = createThemedStyleSheet((colors) => ({
   activeIcon: { backgroundColor: colors.tile },
 }));
 
-export default TabBar;
+export default memo(TabBar);

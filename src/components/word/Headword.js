@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { CARD_PADDING } from '../../theme/metrics';
 import { useLayout } from '../../theme/useLayout';
 import AppText from '../AppText';
@@ -27,4 +29,4 @@ const Headword = ({ text }) => {
   );
 };
 
-export default Headword;
+export default memo(Headword);

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { formatPronunciation } from '../../course/sounds';
@@ -44,4 +45,4 @@ const styles = StyleSheet.create({
   text: { flexShrink: 1 },
 });
 
-export default Pronunciation;
+export default memo(Pronunciation);

@@ -1,4 +1,6 @@
+import DeferredUpdate from '../../components/DeferredUpdate';
 import { getWord } from '../../course/words';
+import { useProgress } from '../../hooks/useProgress';
 import { useStrings } from '../../strings/useStrings';
 import SessionFrame from '../session/SessionFrame';
 import Flashcard from './Flashcard';
@@ -9,6 +11,7 @@ import { useRound } from './useRound';
 const FlashcardRound = ({ onNextRound }) => {
   const strings = useStrings().flashcards;
   const round = useRound();
+  const card = useProgress((state) => state.cards.get(round.current?.wordId));
 
   if (!round.current) {
     return <RoundSummary round={round} onNextRound={onNextRound} />;
@@ -29,7 +32,14 @@ const FlashcardRound = ({ onNextRound }) => {
       }}
       hasColumns
       footer={
-        <GradeButtons {...round.current} disabled={!round.isTurned} onGrade={round.gradeCard} />
+        <DeferredUpdate>
+          <GradeButtons
+            card={card}
+            isRepeat={round.current.isRepeat}
+            disabled={!round.isTurned}
+            onGrade={round.gradeCard}
+          />
+        </DeferredUpdate>
       }
     >
       <Flashcard

@@ -14,11 +14,10 @@ import { SWIPE_ICONS } from './swipe';
 const TEXT_COLORS = { again: 'wrongInk', hard: 'accent', good: 'rightInk', easy: 'heading' };
 
 /** The four grades, each with its interval and its swipe direction. */
-const GradeButtons = ({ wordId, isRepeat, disabled, onGrade }) => {
+const GradeButtons = ({ card, isRepeat, disabled, onGrade }) => {
   const styles = useStyles();
   const strings = useStrings().flashcards;
   const { isCramped } = useLayout();
-  const card = useProgress((state) => state.cards.get(wordId));
   const today = useProgress((state) => state.today);
   const outcomes = getGradeOutcomes(card, today);
 

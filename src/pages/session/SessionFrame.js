@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import DeferredUpdate from '../../components/DeferredUpdate';
 import IconButton from '../../components/IconButton';
 import PageFrame from '../../components/page/PageFrame';
 import { useColumnStyle } from '../../components/page/useColumnStyle';
@@ -36,7 +37,9 @@ const SessionFrame = ({
             <IconButton {...stepBack} />
           </View>
         )}
-        <ProgressBar label={strings.progress} value={position} max={total} style={styles.bar} />
+        <DeferredUpdate>
+          <ProgressBar label={strings.progress} value={position} max={total} style={styles.bar} />
+        </DeferredUpdate>
       </View>
       {children}
     </PageFrame>
