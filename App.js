@@ -6,10 +6,11 @@ import { StyleSheet } from 'react-native';
 import AppProviders from './src/app/AppProviders';
 import ErrorBoundary from './src/app/ErrorBoundary';
 import Overlays from './src/app/Overlays';
+import { preloadPages } from './src/app/preloadPages';
 import { LINKING, SCREENS, WITHOUT_ANIMATION } from './src/app/screens';
 import { useReducedMotion } from './src/hooks/useMotion';
 import { useProgress } from './src/hooks/useProgress';
-import FirstRunPage from './src/pages/firstRun/FirstRunPage';
+import { FirstRunPage } from './src/pages/firstRun/FirstRunPage';
 import { ColorSchemeContext } from './src/theme/theme';
 
 const Stack = createStackNavigator();
@@ -25,7 +26,12 @@ const Navigator = () => {
   const theme = NAVIGATION_THEMES[useContext(ColorSchemeContext)];
 
   return (
-    <NavigationContainer linking={LINKING} theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      linking={LINKING}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      onReady={() => preloadPages()}
+    >
       <Stack.Navigator
         layout={renderNavigatorLayout}
         screenLayout={renderScreenLayout}

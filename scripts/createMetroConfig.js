@@ -9,6 +9,8 @@ function createMetroConfig(projectRoot) {
   config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: true, inlineRequires: true },
   });
+  // Escaped, each character of the packed course would take six bytes of a minified bundle.
+  config.transformer.minifierConfig.output.ascii_only = false;
   return config;
 }
 

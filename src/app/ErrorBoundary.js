@@ -1,6 +1,6 @@
 import { Component } from 'react';
 
-import CrashPage from '../pages/errors/CrashPage';
+import { CrashPage } from '../pages/errors/CrashPage';
 
 /** Confines a render error to its screen. The store and the other screens keep working. */
 class ErrorBoundary extends Component {

@@ -2,9 +2,10 @@ import { useState } from 'react';
 
 import { useActions, useProgress } from '../hooks/useProgress';
 import { WordLookupContext } from '../hooks/useWordLookup';
-import DamageModal from '../modals/DamageModal';
-import SealModal from '../modals/SealModal';
-import WordLookupModal from '../modals/WordLookupModal';
+// Named exports keep these modules unevaluated until a dialog opens.
+import { DamageModal } from '../modals/DamageModal';
+import { SealModal } from '../modals/SealModal';
+import { WordLookupModal } from '../modals/WordLookupModal';
 import { BADGES } from '../rules/badges';
 
 const findUnseenBadge = ({ badges }) =>

@@ -8,7 +8,7 @@ const EDGE_GESTURE_ONLY = { gestureResponseDistance: 16 };
 // Each lesson and dialogue has one screen in the stack, so no link replaces a running session.
 const getId = ({ params }) => params.id;
 
-// A page's module is evaluated when the page first opens.
+// `getComponent` keeps a page's module out of the launch; see preloadPages.js.
 export const SCREENS = {
   Home: {
     path: '',

@@ -3,7 +3,7 @@ import Button from '../components/Button';
 import { useStrings } from '../strings/useStrings';
 import ModalShell from './ModalShell';
 
-const DamageModal = ({ tableNames, onClose }) => {
+export const DamageModal = ({ tableNames, onClose }) => {
   const strings = useStrings();
 
   return (
@@ -16,5 +16,3 @@ const DamageModal = ({ tableNames, onClose }) => {
     </ModalShell>
   );
 };
-
-export default DamageModal;

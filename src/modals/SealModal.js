@@ -4,7 +4,7 @@ import SealPress from '../components/seal/SealPress';
 import { useStrings } from '../strings/useStrings';
 import ModalShell from './ModalShell';
 
-const SealModal = ({ badge, onClose }) => {
+export const SealModal = ({ badge, onClose }) => {
   const strings = useStrings();
 
   return (
@@ -20,5 +20,3 @@ const SealModal = ({ badge, onClose }) => {
     </ModalShell>
   );
 };
-
-export default SealModal;

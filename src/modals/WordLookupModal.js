@@ -18,7 +18,7 @@ import { useLanguage, useStrings } from '../strings/useStrings';
 import ModalShell from './ModalShell';
 
 /** Shows every reading of the tapped word `text`, and any set phrase it is part of in `sentence`. */
-const WordLookupModal = ({ text, sentence, onClose }) => {
+export const WordLookupModal = ({ text, sentence, onClose }) => {
   const strings = useStrings();
   const language = useLanguage();
   const navigation = useNavigation();
@@ -75,5 +75,3 @@ const styles = StyleSheet.create({
   entryLink: { alignItems: 'center', flexDirection: 'row', gap: 2, maxWidth: '100%' },
   headword: { flexShrink: 1 },
 });
-
-export default WordLookupModal;

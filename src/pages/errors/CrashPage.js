@@ -5,7 +5,7 @@ import EmptyState from '../../components/EmptyState';
 import Page from '../../components/page/Page';
 import { useStrings } from '../../strings/useStrings';
 
-const CrashPage = ({ onRetry }) => {
+export const CrashPage = ({ onRetry }) => {
   const strings = useStrings();
   const navigation = useNavigation();
   const canGoBack = navigation.canGoBack();
@@ -28,5 +28,3 @@ const CrashPage = ({ onRetry }) => {
     </Page>
   );
 };
-
-export default CrashPage;

@@ -14,7 +14,7 @@ import { useServices } from '../../services/ServicesContext';
 import { getStrings } from '../../strings/getStrings';
 import { LanguageContext } from '../../strings/useStrings';
 
-const FirstRunPage = () => {
+export const FirstRunPage = () => {
   const { listDeviceLanguages } = useServices();
   const { completeFirstRun } = useActions();
   const [step, setStep] = useState('language');
@@ -67,5 +67,3 @@ const FirstRunPage = () => {
     </LanguageContext>
   );
 };
-
-export default FirstRunPage;
