@@ -1,6 +1,9 @@
 import { useDeferredValue } from 'react';
 
-/** Mounts `children` at once, and updates them just after the paint of the rest of the screen. */
-const DeferredUpdate = ({ children }) => useDeferredValue(children);
+/** Mounts `children` at once. Unless `isUrgent`, updates them just after the screen's next paint. */
+const DeferredUpdate = ({ isUrgent = false, children }) => {
+  const deferredChildren = useDeferredValue(children);
+  return isUrgent ? children : deferredChildren;
+};
 
 export default DeferredUpdate;

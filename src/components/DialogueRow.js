@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 
 import { useProgress } from '../hooks/useProgress';
 import { useLanguage } from '../strings/useStrings';
@@ -21,4 +22,4 @@ const DialogueRow = ({ dialogue, subtitle }) => {
   );
 };
 
-export default DialogueRow;
+export default memo(DialogueRow);

@@ -1,6 +1,7 @@
 import { useLanguage, useStrings } from '../strings/useStrings';
 import AppText from './AppText';
 import Card from './Card';
+import Deferred from './Deferred';
 import Example from './Example';
 import Prose from './Prose';
 import RomanshText from './RomanshText';
@@ -36,18 +37,20 @@ const NoteCard = ({ note }) => {
       {note.body[language].split(/\n+/).map((paragraph) => (
         <Prose key={paragraph} text={paragraph} />
       ))}
-      {table && (
-        <Card>
-          <Table rows={[table.header, ...table.rows].filter(Boolean)} renderCell={renderCell} />
-        </Card>
-      )}
-      {examples.length > 0 && (
-        <Card tone="note">
-          {examples.map((example) => (
-            <Example key={example.rm} example={example} />
-          ))}
-        </Card>
-      )}
+      <Deferred>
+        {table && (
+          <Card>
+            <Table rows={[table.header, ...table.rows].filter(Boolean)} renderCell={renderCell} />
+          </Card>
+        )}
+        {examples.length > 0 && (
+          <Card tone="note">
+            {examples.map((example) => (
+              <Example key={example.rm} example={example} />
+            ))}
+          </Card>
+        )}
+      </Deferred>
     </>
   );
 };

@@ -32,7 +32,7 @@ const FlashcardRound = ({ onNextRound }) => {
       }}
       hasColumns
       footer={
-        <DeferredUpdate>
+        <DeferredUpdate isUrgent={round.isTurned}>
           <GradeButtons
             card={card}
             isRepeat={round.current.isRepeat}

@@ -1,6 +1,7 @@
 import AppText from '../../components/AppText';
 import Columns from '../../components/Columns';
 import ContentRow from '../../components/ContentRow';
+import Deferred from '../../components/Deferred';
 import DialogueRow from '../../components/DialogueRow';
 import Page from '../../components/page/Page';
 import Section from '../../components/Section';
@@ -50,7 +51,7 @@ const ChapterPage = ({ navigation, route }) => {
       <AppText role="heading" aria-level={2} variant="title" color="heading">
         {chapter.titles[language]}
       </AppText>
-      <Columns left={lessons} right={dialogues} />
+      <Columns left={lessons} right={<Deferred>{dialogues}</Deferred>} />
     </Page>
   );
 };

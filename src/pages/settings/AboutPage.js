@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import AppText from '../../components/AppText';
+import Deferred from '../../components/Deferred';
 import Page from '../../components/page/Page';
 import Panorama from '../../components/Panorama';
 import Section from '../../components/Section';
@@ -31,11 +32,13 @@ const AboutPage = () => {
         <AppText>{strings.check}</AppText>
         <AppText>{strings.limits}</AppText>
       </Section>
-      <Section title={strings.sourcesTitle}>{SOURCES.map(renderCredit)}</Section>
-      <Section title={strings.softwareTitle}>{SOFTWARE.map(renderCredit)}</Section>
-      <AppText variant="small" color="muted">
-        {strings.contentVersion(outline.contentVersion)}
-      </AppText>
+      <Deferred>
+        <Section title={strings.sourcesTitle}>{SOURCES.map(renderCredit)}</Section>
+        <Section title={strings.softwareTitle}>{SOFTWARE.map(renderCredit)}</Section>
+        <AppText variant="small" color="muted">
+          {strings.contentVersion(outline.contentVersion)}
+        </AppText>
+      </Deferred>
     </Page>
   );
 };
