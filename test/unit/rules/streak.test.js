@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { addDays } from '../../../src/rules/calendar';
 import { creditDay } from '../../../src/rules/dayRecords';
-import { getStreak } from '../../../src/rules/streak';
+import { getStreak, listStreaks } from '../../../src/rules/streak';
 import { buildDayRecords } from '../../helpers/progressRecords';
 
 const MONDAY = '2027-01-04';
@@ -31,7 +31,12 @@ test('today is pending while its goal is unmet', () => {
 test('a projection counts one rest day and then falls to 0', () => {
   const dayRecords = buildDayRecords([MONDAY]);
   const dates = [MONDAY, TUESDAY, WEDNESDAY, THURSDAY, addDays(MONDAY, 60)];
-  expect(dates.map((date) => getStreak(dayRecords, date))).toEqual([1, 1, 2, 0, 0]);
+  expect(listStreaks(dayRecords, dates)).toEqual([1, 1, 2, 0, 0]);
+});
+
+test('dates that share a pass over the history each count their own days', () => {
+  const dates = [MONDAY, TUESDAY, WEDNESDAY, THURSDAY];
+  expect(listStreaks(buildDayRecords(dates), dates)).toEqual([1, 2, 3, 4]);
 });
 
 test('the streak is 0 without records', () => {
