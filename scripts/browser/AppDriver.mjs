@@ -1,4 +1,5 @@
 import { formatMeanings } from '../../src/course/meanings.js';
+import { SAVE_DELAY_MS } from '../../src/progress/createWriteQueue.js';
 import { getStrings } from '../../src/strings/getStrings.js';
 import { getWordByHeadword } from './course.mjs';
 
@@ -168,7 +169,12 @@ export class AppDriver {
     await (await chooser).setFiles(file);
   }
 
-  readStoredTable(name) {
+  async readStoredTable(name) {
+    // Timers of equal delay fire in order, so a scheduled save ends before this one.
+    await this.page.evaluate(
+      (delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs)),
+      SAVE_DELAY_MS,
+    );
     return this.page.evaluate(
       (key) => JSON.parse(localStorage.getItem(key))?.data,
       `senda/${name}`,
