@@ -1,5 +1,4 @@
 import { formatMeanings } from '../../src/course/meanings.js';
-import { SAVE_DELAY_MS } from '../../src/progress/createWriteQueue.js';
 import { getStrings } from '../../src/strings/getStrings.js';
 import { getWordByHeadword } from './course.mjs';
 
@@ -171,10 +170,7 @@ export class AppDriver {
 
   async readStoredTable(name) {
     // Timers of equal delay fire in order, so a scheduled save ends before this one.
-    await this.page.evaluate(
-      (delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs)),
-      SAVE_DELAY_MS,
-    );
+    await this.page.evaluate(() => new Promise((resolve) => setTimeout(resolve, 0)));
     return this.page.evaluate(
       (key) => JSON.parse(localStorage.getItem(key))?.data,
       `senda/${name}`,

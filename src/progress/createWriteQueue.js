@@ -1,6 +1,4 @@
 export const WRITE_TIMEOUT_MS = 10_000;
-// Long enough for the frame that answers a tap to be drawn first.
-export const SAVE_DELAY_MS = 100;
 
 /**
  * Runs storage tasks one at a time. `saveChanges()` stores the current state and resolves to
@@ -50,9 +48,9 @@ export function createWriteQueue({ saveChanges, onSaveFailed }) {
     return queuedSave;
   }
 
-  /** Saves after SAVE_DELAY_MS, so that serialization does not delay the response to a tap. */
+  /** Saves in a later macrotask, so that serialization does not delay the response to a tap. */
   function scheduleSave() {
-    saveTimer ??= setTimeout(flushWrites, SAVE_DELAY_MS);
+    saveTimer ??= setTimeout(flushWrites, 0);
   }
 
   return { enqueueTask, scheduleSave, cancelScheduledSave, flushWrites };

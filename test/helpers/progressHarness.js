@@ -5,7 +5,6 @@ import { createAdjustableClock } from '../../dev/standIns/createAdjustableClock'
 import { createMemorySecrets } from '../../dev/standIns/createMemorySecrets';
 import { createMemoryStorage } from '../../dev/standIns/createMemoryStorage';
 import { createProgressStore } from '../../src/progress/createProgressStore';
-import { SAVE_DELAY_MS } from '../../src/progress/createWriteQueue';
 import { mapTables, TABLE_NAMES } from '../../src/progress/tables';
 import { createFaultyStorage } from './createFaultyStorage';
 import { createFullOutline } from './syntheticOutline';
@@ -62,9 +61,9 @@ export async function saveAndRelaunch(app, deviceOverrides) {
   return relaunchApp(app, deviceOverrides);
 }
 
-/** Runs a scheduled save and then all pending promise callbacks. */
+/** Runs the due fake timers and then all pending promise callbacks. */
 export async function runPendingTasks() {
-  jest.advanceTimersByTime(SAVE_DELAY_MS);
+  jest.advanceTimersByTime(0);
   await waitForImmediate();
 }
 
