@@ -5,6 +5,16 @@ import { serveExport } from '../../scripts/browser/preview.mjs';
 
 export { expect };
 
+/** Runs in the page. A Lehmer generator makes the drawn exercises the same in every run. */
+function seedMathRandom() {
+  const MODULUS = 2 ** 31 - 1;
+  let state = 1;
+  Math.random = () => {
+    state = (state * 48271) % MODULUS;
+    return state / MODULUS;
+  };
+}
+
 /** Provides `app`. A test fails on any console error and on any request that leaves localhost. */
 export const test = base.extend({
   previewUrl: [
@@ -25,6 +35,7 @@ export const test = base.extend({
     const externalRequests = [];
     page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
     page.on('pageerror', (error) => errors.push(error.message));
+    await page.addInitScript(seedMathRandom);
     await page.route(
       (url) => url.origin !== baseURL,
       (route) => {
