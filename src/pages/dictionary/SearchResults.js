@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useMemo, useRef, useState } from 'react';
 
 import AppText from '../../components/AppText';
 import EmptyState from '../../components/EmptyState';
@@ -27,8 +27,11 @@ const SearchResults = ({ query }) => {
   const hasScrolledRef = useRef(false);
   const [settledQuery, setSettledQuery] = useState(null);
 
-  const hits = searchCourse(query, language);
-  const rows = hits.length > 0 ? hits : suggestSpellings(query, language);
+  const hits = useMemo(() => searchCourse(query, language), [language, query]);
+  const rows = useMemo(
+    () => (hits.length > 0 ? hits : suggestSpellings(query, language)),
+    [hits, language, query],
+  );
   const summary = hits.length > 0 ? strings.hitCount(hits.length) : strings.noEntry;
   const isSettled = settledQuery === query;
   const typingRowCount = Math.ceil((height * WINDOW_SHARE_ABOVE_KEYBOARD) / TYPICAL_ROW_HEIGHT);
