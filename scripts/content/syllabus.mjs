@@ -1,6 +1,6 @@
 // The fixed dimensions of the course.
 
-export const LANGUAGES = ['en', 'de', 'it', 'fr'];
+export { LANGUAGES } from '../../src/course/languages.js';
 export const COURSE_IDIOM = 'sursilvan';
 export const IDIOMS = [COURSE_IDIOM, 'sutsilvan', 'surmiran', 'puter', 'vallader'];
 

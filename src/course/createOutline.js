@@ -28,7 +28,6 @@ export function createOutline(tables) {
     dialogues: tables.dialogues,
     chapterById,
     lessonById: indexById(lessons),
-    dialogueById: indexById(tables.dialogues),
     lessonByWordId,
   };
 }

@@ -1,4 +1,4 @@
-import { foldText, splitWords } from './text';
+import { foldText, splitWords } from './text.js';
 
 /** The subject pronoun of each cell in a six-person tense. */
 export const PERSON_PRONOUNS = ['jeu', 'ti', 'el', 'nus', 'vus', 'els'];

@@ -1,7 +1,7 @@
 import { addDays, getDayDifference } from './calendar.js';
 
 // Time zones span 26 hours, so travel west can move the date back by two days.
-const MAX_TRAVEL_DAYS = 2;
+export const MAX_TRAVEL_DAYS = 2;
 
 // A table is never mutated, so its bounds are computed once. The widgets ask for 60 dates at a time.
 const boundsByTable = new WeakMap();

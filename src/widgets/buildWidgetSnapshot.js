@@ -3,22 +3,21 @@ import { outline } from '../course/outline';
 import { formatPronunciation } from '../course/sounds';
 import { getWord } from '../course/words';
 import { addDays } from '../rules/calendar';
+import { MAX_TRAVEL_DAYS } from '../rules/creditedDate';
 import { listStreaks } from '../rules/streak';
 import { listWordsOfTheDay } from '../rules/wordOfTheDay';
 import { getTodayXp } from '../rules/xp';
 import { getStrings } from '../strings/getStrings';
 
 const HOME_URL = 'senda://';
-// Travel west can move the device's date back by up to two days.
-const PAST_DAY_COUNT = 2;
 const FUTURE_DAY_COUNT = 60;
 
 /** Returns the WidgetSnapshot for `progress`: what each date shows if the app is not opened. */
 export function buildWidgetSnapshot(progress) {
   const { metaLang, dailyGoal, streakEnabled } = progress.settings;
   const strings = getStrings(metaLang);
-  const dates = Array.from({ length: PAST_DAY_COUNT + 1 + FUTURE_DAY_COUNT }, (_, index) =>
-    addDays(progress.today, index - PAST_DAY_COUNT),
+  const dates = Array.from({ length: MAX_TRAVEL_DAYS + 1 + FUTURE_DAY_COUNT }, (_, index) =>
+    addDays(progress.today, index - MAX_TRAVEL_DAYS),
   );
   const streaks = listStreaks(progress.dayRecords, dates);
 

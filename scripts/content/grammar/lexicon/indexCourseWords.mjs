@@ -1,3 +1,4 @@
+import { TENSES } from '../../../../src/course/grammar.js';
 import { listWordForms } from '../../../../src/course/wordForms.js';
 import { addPluralEnding } from '../../dictionary/nominalParadigm.mjs';
 import { LANGUAGE_NAMES } from './functionWords.mjs';
@@ -11,8 +12,6 @@ import {
   filterByGender,
 } from './inflections.mjs';
 import { addConjugation, addDeclension, addReading } from './readings.mjs';
-
-const TENSES = ['present', 'imperfect', 'conditional', 'subjunctive'];
 
 function addNoun(index, { headword, gender, plural, pluralOnly }, forms) {
   const addForm = (form, values) =>

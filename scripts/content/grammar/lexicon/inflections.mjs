@@ -1,5 +1,7 @@
 // The inflection categories that agreement compares. The values appear in fault causes.
 
+import { PERSON_PRONOUNS } from '../../../../src/course/grammar.js';
+
 export const MASCULINE = 'masculine singular';
 export const FEMININE = 'feminine singular';
 export const MASCULINE_PLURAL = 'masculine plural';
@@ -12,7 +14,7 @@ export const NOUN_INFLECTIONS = [...SINGULARS, ...PLURALS];
 export const ADJECTIVE_INFLECTIONS = [MASCULINE, PREDICATIVE, FEMININE, ...PLURALS];
 
 /** Grammatical persons, named by their pronoun, in the order of a conjugation. */
-export const PERSONS = ['jeu', 'ti', 'el', 'nus', 'vus', 'els'];
+export const PERSONS = PERSON_PRONOUNS;
 
 /** Keeps the `inflections` of `gender` ('m' or 'f'); any other `gender` keeps them all. */
 export function filterByGender(inflections, gender) {
